@@ -1,0 +1,14 @@
+import type { AlertScheduler } from './alerts/AlertScheduler';
+import type { Haptics } from './haptics/Haptics';
+import type { AppLifecycle } from './lifecycle/AppLifecycle';
+import type { SoundPlayer } from './sound/SoundPlayer';
+import type { KeyValueStorage } from './storage/KeyValueStorage';
+
+/** The device features that an entry point injects into the app. */
+export interface Services {
+  scheduler: AlertScheduler;
+  storage: KeyValueStorage;
+  soundPlayer: SoundPlayer;
+  haptics: Haptics;
+  lifecycle: AppLifecycle;
+}

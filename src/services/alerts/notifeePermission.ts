@@ -1,0 +1,62 @@
+import notifee, {
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+} from '@notifee/react-native';
+import { Linking, Platform } from 'react-native';
+import type { AlertPermission } from '../../domain/notifications/permission';
+import type { KeyValueStorage } from '../storage/KeyValueStorage';
+
+const PERMISSION_REQUESTED_KEY = 'permissionRequested';
+const ANDROID_13_API_LEVEL = 33;
+
+/** Android 13 and later report DENIED before the first request too. */
+function isDenialAmbiguous(): boolean {
+  return Platform.OS === 'android' && Platform.Version >= ANDROID_13_API_LEVEL;
+}
+
+export async function readPermission(
+  storage: KeyValueStorage,
+): Promise<AlertPermission> {
+  const { authorizationStatus, android } =
+    await notifee.getNotificationSettings();
+  if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) {
+    return 'undetermined';
+  }
+  if (authorizationStatus === AuthorizationStatus.DENIED) {
+    const isUnrequested =
+      isDenialAmbiguous() &&
+      (await storage.getItem(PERMISSION_REQUESTED_KEY)) === null;
+    return isUnrequested ? 'undetermined' : 'denied';
+  }
+  return android.alarm === AndroidNotificationSetting.DISABLED
+    ? 'inexact'
+    : 'granted';
+}
+
+export async function promptForPermission(
+  storage: KeyValueStorage,
+): Promise<void> {
+  await notifee.requestPermission({
+    alert: true,
+    sound: true,
+    badge: false,
+    carPlay: false,
+    provisional: false,
+    announcement: false,
+    criticalAlert: false,
+  });
+  if (isDenialAmbiguous()) {
+    await storage.setItem(PERMISSION_REQUESTED_KEY, 'true');
+  }
+}
+
+export function openPermissionSettings(
+  permission: AlertPermission,
+): Promise<void> {
+  if (Platform.OS === 'ios') {
+    return Linking.openSettings();
+  }
+  return permission === 'inexact'
+    ? notifee.openAlarmPermissionSettings()
+    : notifee.openNotificationSettings();
+}

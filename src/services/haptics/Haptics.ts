@@ -1,0 +1,6 @@
+export interface Haptics {
+  playTap(): void;
+  /** Vibrates repeatedly until `stopVibration`. */
+  startVibration(): void;
+  stopVibration(): void;
+}

@@ -1,0 +1,5 @@
+export interface AppLifecycle {
+  isForeground(): boolean;
+  /** Calls `listener` whenever `isForeground` may have changed. */
+  subscribe(listener: () => void): void;
+}
