@@ -15,6 +15,7 @@ module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   testEnvironment: '<rootDir>/test/support/TimeZoneEnvironment.js',
+  setupFilesAfterEnv: ['<rootDir>/test/support/failOnConsoleError.js'],
   testMatch: ['<rootDir>/test/**/*.test.js'],
   testTimeout: 60000,
   modulePathIgnorePatterns: ['<rootDir>/build/'],

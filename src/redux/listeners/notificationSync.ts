@@ -1,0 +1,97 @@
+import { listUnannouncedAlerts } from '../../domain/alerts';
+import { canNotify } from '../../domain/notifications/permission';
+import { planNotifications } from '../../domain/notifications/plan';
+import { listNotices } from '../../domain/notifications/record';
+import { isAwaitingDelivery } from '../../domain/notifications/retention';
+import type { AlertScheduler } from '../../services/alerts/AlertScheduler';
+import {
+  type SerialTask,
+  createSerialTask,
+} from '../../utils/createSerialTask';
+import {
+  selectCalendar,
+  selectIsForeground,
+  selectIsLoaded,
+  selectSettings,
+  selectTimers,
+} from '../selectors';
+import { advanceClock, recordScheduled } from '../sharedActions';
+import { setAlertSound } from '../slices/alertsSlice';
+import { setPermission } from '../slices/runtimeSlice';
+import type { Store } from '../store';
+import { applyPlan } from './applyPlan';
+import { observeState } from './observeState';
+
+export interface NotificationSync extends SerialTask {
+  /** Requests a run in which the delivered trigger is no longer protected. */
+  reportDelivery(notificationId: string): void;
+}
+
+/** Keeps the device's pending notifications in line with the state. */
+export function startNotificationSync(
+  store: Store,
+  scheduler: AlertScheduler,
+): NotificationSync {
+  const { capabilities } = scheduler;
+  const reportedIds: string[] = [];
+  // A force-stop on Android kills the alarms but leaves them listed as pending.
+  // Only opening the app ends a force-stop, so the first foreground run resets.
+  let hasRescheduledAll = false;
+
+  async function updatePending() {
+    const deliveredIds = reportedIds.splice(0);
+    const permission = await scheduler.getPermission();
+    store.dispatch(setPermission(permission));
+    const pending = await scheduler.getPending();
+    const pendingIds = pending.map(({ id }) => id);
+
+    const now = Date.now();
+    store.dispatch(advanceClock({ now }));
+    const { timers, settings, alerts, runtime } = store.getState();
+    const timerIds = listUnannouncedAlerts(alerts, pendingIds, permission).map(
+      alert => alert.timerId,
+    );
+    store.dispatch(setAlertSound({ timerIds, sound: 'ringing' }));
+
+    const plan = planNotifications(timers, settings, capabilities, now);
+    const rescheduleAll =
+      !hasRescheduledAll && runtime.isForeground && canNotify(permission);
+    const scheduled = await applyPlan(scheduler, plan.notifications, {
+      permission,
+      pending,
+      rescheduleAll,
+      protectedIds: pendingIds.filter(
+        id =>
+          !runtime.isForeground &&
+          !deliveredIds.includes(id) &&
+          isAwaitingDelivery(id, timers, capabilities, now),
+      ),
+    });
+    hasRescheduledAll ||= rescheduleAll;
+    store.dispatch(
+      recordScheduled({
+        scheduledIds: scheduled.map(({ id }) => id),
+        notices: listNotices(scheduled),
+        truncatedAt: canNotify(permission) ? plan.truncatedAt : null,
+      }),
+    );
+  }
+
+  const task = createSerialTask('Synchronizing notifications', async () => {
+    if (selectIsLoaded(store.getState())) {
+      await updatePending();
+    }
+  });
+  observeState(
+    store,
+    [selectTimers, selectSettings, selectIsForeground, selectCalendar],
+    task.requestRun,
+  );
+  return {
+    ...task,
+    reportDelivery(notificationId) {
+      reportedIds.push(notificationId);
+      task.requestRun();
+    },
+  };
+}

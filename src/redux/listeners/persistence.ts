@@ -1,0 +1,124 @@
+import {
+  parseNotices,
+  parseSettings,
+  parseTimers,
+} from '../../domain/storedFormat';
+import type { KeyValueStorage } from '../../services/storage/KeyValueStorage';
+import {
+  type SerialTask,
+  createSerialTask,
+} from '../../utils/createSerialTask';
+import { selectIsForeground, selectSettings, selectTimers } from '../selectors';
+import { restoreState } from '../sharedActions';
+import { reportReadFailure, reportWriteFailure } from '../slices/storageSlice';
+import type { Store, StoreState } from '../store';
+import { observeState } from './observeState';
+
+type Entry = [key: string, text: string];
+
+/** Lists the storage entries that represent `state`, in write order. */
+function serializeState(state: StoreState): Entry[] {
+  const values = {
+    hasUnreportedDamage: state.storage.damageNotice === 'unreported',
+    timers: state.timers,
+    settings: state.settings,
+    notices: state.notices,
+  };
+  return Object.entries(values).map(([key, value]) => [
+    key,
+    JSON.stringify(value),
+  ]);
+}
+
+/** Loads the state when requested, and from then on saves every change. */
+export function startPersistence(
+  store: Store,
+  storage: KeyValueStorage,
+): SerialTask {
+  // An absent key is equivalent to its initial value, and is not written.
+  const storedTexts = new Map(serializeState(store.getState()));
+  const backups: Entry[] = [];
+
+  async function readText(key: string) {
+    const text = await storage.getItem(key);
+    if (text !== null) {
+      storedTexts.set(key, text);
+    }
+    return text;
+  }
+
+  async function readState() {
+    const [timersText, settingsText, noticesText, damageText] =
+      await Promise.all([
+        readText('timers'),
+        readText('settings'),
+        readText('notices'),
+        readText('hasUnreportedDamage'),
+      ]);
+    const timers = parseTimers(timersText);
+    const settings = parseSettings(settingsText);
+    if (timers.isDamaged && timersText !== null) {
+      backups.push([`timers.backup.${Date.now()}`, timersText]);
+    }
+    if (settings.isDamaged && settingsText !== null) {
+      backups.push([`settings.backup.${Date.now()}`, settingsText]);
+    }
+    return restoreState({
+      timers: timers.value,
+      settings: settings.value,
+      notices: parseNotices(noticesText),
+      hasUnreportedDamage: backups.length > 0 || damageText === 'true',
+    });
+  }
+
+  async function loadState() {
+    const result = await readState().catch(error => {
+      console.error('Reading the stored state failed', error);
+      return reportReadFailure();
+    });
+    store.dispatch(result);
+  }
+
+  // Stops at the first failure, so nothing is overwritten without its backup.
+  async function writeChangedEntries() {
+    const entries = [...backups, ...serializeState(store.getState())];
+    for (const [key, text] of entries) {
+      if (storedTexts.get(key) !== text) {
+        // After a failed write the stored text is unknown.
+        storedTexts.delete(key);
+        await storage.setItem(key, text);
+        storedTexts.set(key, text);
+      }
+    }
+  }
+
+  async function saveState() {
+    try {
+      await writeChangedEntries();
+    } catch {
+      store.dispatch(reportWriteFailure());
+      await writeChangedEntries();
+    }
+  }
+
+  const task = createSerialTask('Saving the state', async () => {
+    const { status } = store.getState().storage;
+    if (status === 'loading') {
+      await loadState();
+    } else if (status === 'ready') {
+      await saveState();
+    }
+  });
+  observeState(
+    store,
+    [
+      selectTimers,
+      selectSettings,
+      selectIsForeground,
+      state => state.notices,
+      state => state.storage.status,
+    ],
+    task.requestRun,
+  );
+  return task;
+}
