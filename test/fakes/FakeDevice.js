@@ -18,6 +18,8 @@ export class FakeDevice {
   /** Null while the app's process is dead. */
   store = null;
   isForeground = false;
+  /** True from a force-stop until the user opens the app. */
+  isForceStopped = false;
 
   constructor({ platform = 'ios', permission = 'granted', now }) {
     jest.useFakeTimers({ now, doNotFake: ['nextTick', 'queueMicrotask'] });
@@ -52,6 +54,7 @@ export class FakeDevice {
 
   async openApp() {
     this.isForeground = true;
+    this.isForceStopped = false;
     this.startProcess();
     this.lifecycleListener();
     await this.waitUntilIdle();
@@ -65,7 +68,10 @@ export class FakeDevice {
 
   /** Ends the process. Scheduled notifications still fire. */
   forceQuit() {
+    // clearAllTimers also rewinds the fake clock to its initial time.
+    const now = Date.now();
     jest.clearAllTimers();
+    jest.setSystemTime(now);
     this.soundPlayer.stop();
     this.haptics.stopVibration();
     this.isForeground = false;
@@ -75,6 +81,7 @@ export class FakeDevice {
   /** Android's force-stop, which disarms alarms but leaves them listed. */
   forceStop() {
     this.forceQuit();
+    this.isForceStopped = true;
     this.scheduler.displayed.clear();
     for (const notification of this.scheduler.pending.values()) {
       notification.isArmed = false;
