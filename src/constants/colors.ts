@@ -11,7 +11,6 @@ export const colors = {
   controlText: '#D1D5DB',
   secondaryText: '#9CA3AF',
   accent: '#60A5FA',
-  textSelection: 'rgba(96, 165, 250, 0.4)',
   warning: '#F59E0B',
   danger: '#F97373',
   success: '#22C55E',

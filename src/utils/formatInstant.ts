@@ -6,8 +6,7 @@ function formatClockTime(instant: number): string {
 }
 
 function formatDay(instant: number, today: number): string {
-  const dayOffset = getLocalDay(instant) - today;
-  switch (dayOffset) {
+  switch (getLocalDay(instant) - today) {
     case -1:
       return 'yesterday';
     case 0:
@@ -15,13 +14,11 @@ function formatDay(instant: number, today: number): string {
     case 1:
       return 'tomorrow';
     default:
-      return dayjs(instant).format(
-        Math.abs(dayOffset) < 7 ? 'dddd' : 'ddd D MMM',
-      );
+      return formatWeekday(instant, today);
   }
 }
 
-/** "today at 16:00", "Friday at 16:00", "Mon 18 Jan at 16:00". */
+/** "today at 16:00", "Fri at 16:00", "Mon 18 Jan at 16:00". */
 export function formatDayAndTime(instant: number, today: number): string {
   return `${formatDay(instant, today)} at ${formatClockTime(instant)}`;
 }
@@ -33,10 +30,15 @@ export function formatMoment(instant: number, today: number): string {
     : formatDayAndTime(instant, today);
 }
 
-/** "Fri 16:00", with the date once the weekday alone would be ambiguous. */
+/** "Fri", or "Fri 15 Jan" once the weekday alone would be ambiguous. */
+export function formatWeekday(instant: number, today: number): string {
+  const isWithinWeek = Math.abs(getLocalDay(instant) - today) < 7;
+  return dayjs(instant).format(isWithinWeek ? 'ddd' : 'ddd D MMM');
+}
+
+/** "Fri 16:00". */
 export function formatWeekdayTime(instant: number, today: number): string {
-  const isWithinWeek = getLocalDay(instant) - today < 7;
-  return dayjs(instant).format(isWithinWeek ? 'ddd HH:mm' : 'ddd D MMM HH:mm');
+  return `${formatWeekday(instant, today)} ${formatClockTime(instant)}`;
 }
 
 /** "18:42" on local day `today`, otherwise "Sat 06:42". */

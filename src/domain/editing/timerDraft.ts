@@ -4,6 +4,7 @@ import { parseInteger } from './parseInteger';
 import {
   type FieldErrors,
   type TimerFields,
+  type ValidatedField,
   removeInvisibleCharacters,
   validateFields,
 } from './timerFields';
@@ -21,9 +22,13 @@ export interface TimerDraft {
   toneId: string;
 }
 
+export type InputName = Exclude<keyof TimerDraft, 'repeatDays' | 'toneId'>;
+
 export interface ParsedDraft {
   fields: TimerFields;
   errors: FieldErrors;
+  /** For each field, the input in which to correct its error. */
+  errorInputs: Record<ValidatedField, InputName>;
   /** The valid total of an out-of-range entry, such as 5400 for 90 minutes. */
   suggestedDurationSec: number | null;
 }
@@ -59,19 +64,30 @@ function validateRange(label: string, value: number, max: number) {
   return value > max ? `${label} must be from 0 to ${max}.` : null;
 }
 
+/** Returns the first entry of `messages` that is an error. */
+function findInputError(messages: [InputName, string | null][]) {
+  const [input, message] = messages.find(entry => entry[1] !== null) ?? [];
+  return input && message ? { input, message } : null;
+}
+
 function parseDuration(draft: TimerDraft) {
   const hours = parseInteger(draft.hours, 'Hours');
   const minutes = parseInteger(draft.minutes, 'Minutes');
   const seconds = parseInteger(draft.seconds, 'Seconds');
   const value = hours.value * 3600 + minutes.value * 60 + seconds.value;
-  const syntaxError = hours.error ?? minutes.error ?? seconds.error;
+  const syntaxError = findInputError([
+    ['hours', hours.error],
+    ['minutes', minutes.error],
+    ['seconds', seconds.error],
+  ]);
   // `validateFields` reports a total above the maximum.
   if (syntaxError !== null || value > MAX_DURATION_SEC) {
     return { value, error: syntaxError, suggestion: null };
   }
-  const error =
-    validateRange('Minutes', minutes.value, 59) ??
-    validateRange('Seconds', seconds.value, 59);
+  const error = findInputError([
+    ['minutes', validateRange('Minutes', minutes.value, 59)],
+    ['seconds', validateRange('Seconds', seconds.value, 59)],
+  ]);
   return { value, error, suggestion: error === null ? null : value };
 }
 
@@ -82,13 +98,20 @@ function parseAutoStartTime(draft: TimerDraft) {
   }
   const hour = parseInteger(draft.startHour, 'The hour');
   const minute = parseInteger(draft.startMinute, 'The minute');
-  const error =
-    hour.error ??
-    minute.error ??
-    validateRange('The hour', hour.value, 23) ??
-    validateRange('The minute', minute.value, 59);
+  const error = findInputError([
+    ['startHour', hour.error ?? validateRange('The hour', hour.value, 23)],
+    [
+      'startMinute',
+      minute.error ?? validateRange('The minute', minute.value, 59),
+    ],
+  ]);
   const time = `${padTwoDigits(hour.value)}:${padTwoDigits(minute.value)}`;
   return { value: error === null ? time : null, error };
+}
+
+/** Returns the input to correct when the total duration is out of range. */
+function getTotalErrorInput(draft: TimerDraft): InputName {
+  return parseInteger(draft.hours, 'Hours').value > 0 ? 'hours' : 'minutes';
 }
 
 export function parseDraft(draft: TimerDraft): ParsedDraft {
@@ -107,8 +130,14 @@ export function parseDraft(draft: TimerDraft): ParsedDraft {
     fields,
     errors: {
       ...errors,
-      durationSec: duration.error ?? errors.durationSec,
-      autoStartTime: autoStartTime.error ?? errors.autoStartTime,
+      durationSec: duration.error?.message ?? errors.durationSec,
+      autoStartTime: autoStartTime.error?.message ?? errors.autoStartTime,
+    },
+    errorInputs: {
+      name: 'name',
+      note: 'note',
+      durationSec: duration.error?.input ?? getTotalErrorInput(draft),
+      autoStartTime: autoStartTime.error?.input ?? 'startHour',
     },
     suggestedDurationSec: duration.suggestion,
   };

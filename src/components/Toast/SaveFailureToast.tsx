@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+import { useStoreSelector } from '../../hooks/useStore';
+import { ToastHost } from './ToastHost';
+
+const MESSAGE = "Couldn't save, retrying";
+
+export function SaveFailureToast() {
+  const failureCount = useStoreSelector(
+    state => state.storage.writeFailureCount,
+  );
+
+  useEffect(() => {
+    if (failureCount > 0) {
+      Toast.show({ text1: MESSAGE });
+      AccessibilityInfo.announceForAccessibility(MESSAGE);
+    }
+  }, [failureCount]);
+
+  return <ToastHost />;
+}

@@ -1,0 +1,12 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../../constants/tokens';
+
+export const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1, padding: spacing.lg },
+  card: {
+    marginVertical: 'auto',
+    paddingHorizontal: spacing.xl,
+    paddingVertical: 32,
+  },
+  action: { alignSelf: 'center', minWidth: 160, marginTop: spacing.sm },
+});

@@ -1,0 +1,53 @@
+import { getTotalSec } from '../../domain/countdown';
+import { MAX_TIMER_COUNT } from '../../domain/limits';
+import { listRunningEnds } from '../../domain/notifications/runEvents';
+import {
+  getNextStart,
+  getSkippedStart,
+  isRoutine,
+} from '../../domain/schedule';
+import type { Timer } from '../../domain/timer';
+import { formatDuration } from '../../utils/formatDuration';
+import {
+  formatMoment,
+  formatShortTime,
+  formatWeekday,
+  formatWeekdayTime,
+} from '../../utils/formatInstant';
+
+export const TIMER_LIMIT_HINT = `Limit of ${MAX_TIMER_COUNT} timers reached. Delete one to add another.`;
+
+export function describeList(timers: Timer[], today: number): string {
+  const ends = listRunningEnds(timers);
+  if (ends[0] === undefined) {
+    return timers.length === 0
+      ? 'Time several things at once'
+      : 'Nothing running';
+  }
+  const { timer, dueAt } = ends[0];
+  return `${ends.length} running · ${timer.name} ends ${formatMoment(dueAt, today)}`;
+}
+
+export function describeRun(timer: Timer, today: number): string | null {
+  if (timer.endAt !== null) {
+    return `Ends ${formatShortTime(timer.endAt, today)}`;
+  }
+  if (timer.endedAt !== null) {
+    return `Ended ${formatMoment(timer.endedAt, today)}`;
+  }
+  return timer.state === 'paused'
+    ? `of ${formatDuration(getTotalSec(timer))}`
+    : null;
+}
+
+export function describeSchedule(timer: Timer, today: number): string | null {
+  const nextStart = getNextStart(timer);
+  if (nextStart === null) {
+    return isRoutine(timer) ? "Won't start while paused" : null;
+  }
+  const next = `Next ${formatWeekdayTime(nextStart.startAt, today)}`;
+  const skippedStart = getSkippedStart(timer);
+  return skippedStart === null
+    ? next
+    : `Skipping ${formatWeekday(skippedStart.startAt, today)} · ${next}`;
+}
