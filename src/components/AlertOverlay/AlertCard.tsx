@@ -5,6 +5,7 @@ import { colors } from '../../constants/colors';
 import { sharedStyles } from '../../constants/sharedStyles';
 import { canExtend } from '../../domain/countdown';
 import type { Timer } from '../../domain/timer';
+import { useLayoutClass } from '../../hooks/useLayoutClass';
 import { useStoreSelector } from '../../hooks/useStore';
 import { useTimerCommand } from '../../hooks/useTimerCommand';
 import { selectExtendSec } from '../../redux/selectors';
@@ -21,11 +22,22 @@ interface AlertCardProps {
   isProminent: boolean;
 }
 
+/** A longer note goes below the buttons, so that Stop stays in view. */
+const MAX_SHORT_NOTE_LENGTH = 80;
+
 function AlertCardView({ timer, endedAt, isProminent }: AlertCardProps) {
   const runCommand = useTimerCommand(timer.id);
   const extendSec = useStoreSelector(selectExtendSec);
+  const { isLargeText } = useLayoutClass();
   const textStyle = isProminent && sharedStyles.centeredText;
   const buttonProps = { subject: timer.name, style: styles.button };
+  const isNoteLong =
+    timer.note.length > MAX_SHORT_NOTE_LENGTH || timer.note.includes('\n');
+  const note = timer.note !== '' && (
+    <AppText color={colors.secondaryText} style={!isNoteLong && textStyle}>
+      {timer.note}
+    </AppText>
+  );
 
   return (
     <View
@@ -36,7 +48,7 @@ function AlertCardView({ timer, endedAt, isProminent }: AlertCardProps) {
         isProminent && styles.prominentCard,
       ]}
     >
-      {isProminent && (
+      {isProminent && !isLargeText && (
         <StaticRing
           size={104}
           fraction={1}
@@ -48,11 +60,7 @@ function AlertCardView({ timer, endedAt, isProminent }: AlertCardProps) {
         <AppText variant={isProminent ? 'title' : 'heading'} style={textStyle}>
           {timer.name}
         </AppText>
-        {timer.note !== '' && (
-          <AppText color={colors.secondaryText} style={textStyle}>
-            {timer.note}
-          </AppText>
-        )}
+        {!isNoteLong && note}
         <EndedTime endedAt={endedAt} style={textStyle} />
       </View>
       <View style={sharedStyles.wrappingRow}>
@@ -79,6 +87,7 @@ function AlertCardView({ timer, endedAt, isProminent }: AlertCardProps) {
           </>
         )}
       </View>
+      {isNoteLong && note}
     </View>
   );
 }

@@ -1,9 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
+import { useLayoutClass } from '../../hooks/useLayoutClass';
 import { Button } from '../Button/Button';
+import { IconButton } from '../Button/IconButton';
 import { styles } from './Screen.styles';
 
 export function BackButton({ label }: { label: string }) {
   const navigation = useNavigation();
+  const { isLargeText } = useLayoutClass();
 
   function handlePress() {
     // A second tap can arrive during the closing transition.
@@ -12,7 +16,10 @@ export function BackButton({ label }: { label: string }) {
     }
   }
 
-  return (
+  // A large label would wrap the title and leave no room above the keyboard.
+  return isLargeText ? (
+    <IconButton label={label} icon={X} variant="header" onPress={handlePress} />
+  ) : (
     <Button
       label={label}
       variant="header"

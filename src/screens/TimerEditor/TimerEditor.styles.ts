@@ -10,6 +10,7 @@ export const styles = StyleSheet.create({
   durationRow: { flexDirection: 'row', gap: spacing.sm },
   durationUnit: { flex: 1, gap: spacing.xs },
   chipRow: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  presetInTwoRows: { minWidth: '30%' },
   // Seven 44 pt targets need part of the card's padding on a 360 pt screen.
   dayRow: {
     flexDirection: 'row',
@@ -27,5 +28,5 @@ export const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.card,
   },
-  saveButton: { minWidth: '40%', minHeight: 48 },
+  saveButton: { minWidth: '42%', minHeight: 48 },
 });

@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { IconButton } from '../../components/Button/IconButton';
 import { Screen } from '../../components/Screen/Screen';
 import { canAddTimer, findTimer } from '../../domain/timerList';
+import { useLayoutClass } from '../../hooks/useLayoutClass';
 import { useStoreSelector } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
@@ -18,6 +19,7 @@ export function TimerList({ navigation }: ScreenProps<'TimerList'>) {
   const status = useStoreSelector(state => state.storage.status);
   const timers = useStoreSelector(selectTimers);
   const today = useToday();
+  const { isNarrow } = useLayoutClass();
   const [menuTimerId, setMenuTimerId] = useState<string | null>(null);
   const menuTimer = findTimer(timers, menuTimerId);
 
@@ -45,7 +47,7 @@ export function TimerList({ navigation }: ScreenProps<'TimerList'>) {
   return (
     <Screen
       title="Timers"
-      subtitle={describeList(timers, today)}
+      subtitle={describeList(timers, today, isNarrow)}
       headerButton={settingsButton}
     >
       {status === 'failed' && <LoadError />}

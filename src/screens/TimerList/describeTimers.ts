@@ -1,5 +1,5 @@
+import { PAUSED_ROUTINE_HINT } from '../../constants/messages';
 import { getTotalSec } from '../../domain/countdown';
-import { MAX_TIMER_COUNT } from '../../domain/limits';
 import { listRunningEnds } from '../../domain/notifications/runEvents';
 import {
   getNextStart,
@@ -15,9 +15,11 @@ import {
   formatWeekdayTime,
 } from '../../utils/formatInstant';
 
-export const TIMER_LIMIT_HINT = `Limit of ${MAX_TIMER_COUNT} timers reached. Delete one to add another.`;
-
-export function describeList(timers: Timer[], today: number): string {
+export function describeList(
+  timers: Timer[],
+  today: number,
+  isNarrow: boolean,
+): string {
   const ends = listRunningEnds(timers);
   if (ends[0] === undefined) {
     return timers.length === 0
@@ -25,7 +27,10 @@ export function describeList(timers: Timer[], today: number): string {
       : 'Nothing running';
   }
   const { timer, dueAt } = ends[0];
-  return `${ends.length} running · ${timer.name} ends ${formatMoment(dueAt, today)}`;
+  const runningCount = `${ends.length} running`;
+  return isNarrow
+    ? runningCount
+    : `${runningCount} · ${timer.name} ends ${formatMoment(dueAt, today)}`;
 }
 
 export function describeRun(timer: Timer, today: number): string | null {
@@ -43,7 +48,7 @@ export function describeRun(timer: Timer, today: number): string | null {
 export function describeSchedule(timer: Timer, today: number): string | null {
   const nextStart = getNextStart(timer);
   if (nextStart === null) {
-    return isRoutine(timer) ? "Won't start while paused" : null;
+    return isRoutine(timer) ? PAUSED_ROUTINE_HINT : null;
   }
   const next = `Next ${formatWeekdayTime(nextStart.startAt, today)}`;
   const skippedStart = getSkippedStart(timer);

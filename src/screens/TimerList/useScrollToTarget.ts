@@ -32,7 +32,10 @@ export function useScrollToTarget(timers: Timer[]) {
       return;
     }
     const index = timers.findIndex(timer => timer.id === targetId);
-    if (index !== -1 && !isFullyVisible(list, index)) {
+    if (index === timers.length - 1) {
+      // `scrollToIndex` stops short of the padding that clears the add button.
+      list.scrollToEnd({ animated: false });
+    } else if (index !== -1 && !isFullyVisible(list, index)) {
       list.scrollToIndex({ index, viewPosition: 0.5, animated: false });
     }
     dispatch(setScrollTarget(null));

@@ -23,7 +23,7 @@ const UNITS = [
 const PRESETS_SEC = [1, 5, 10, 25, 45].map(minutes => minutes * 60);
 
 export function DurationSection({ form }: { form: TimerForm }) {
-  const { isLargeText } = useLayoutClass();
+  const { isNarrow, isLargeText } = useLayoutClass();
   const { suggestedDurationSec } = form;
 
   function setDuration(durationSec: number) {
@@ -67,6 +67,7 @@ export function DurationSection({ form }: { form: TimerForm }) {
             key={presetSec}
             label={formatMinutes(presetSec)}
             isSelected={presetSec === form.fields.durationSec}
+            style={isNarrow && styles.presetInTwoRows}
             onPress={() => setDuration(presetSec)}
           />
         ))}

@@ -2,6 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText/AppText';
 import { colors } from '../../../constants/colors';
+import { PAUSED_ROUTINE_HINT } from '../../../constants/messages';
 import { sharedStyles } from '../../../constants/sharedStyles';
 import { createTimer, editTimer } from '../../../domain/editing/editTimer';
 import { getNextStart, isRoutine } from '../../../domain/schedule';
@@ -24,7 +25,7 @@ const EPOCH = 0;
 function describeNextStart(routine: Timer, now: number): string {
   const nextStart = getNextStart(routine);
   if (nextStart === null) {
-    return "Won't start while paused";
+    return PAUSED_ROUTINE_HINT;
   }
   const time = formatDayAndTime(nextStart.startAt, getLocalDay(now));
   return `Next start ${time}, in ${formatDelay(nextStart.startAt - now)}`;

@@ -47,7 +47,7 @@ export function NameSection({ form, autoFocus }: NameSectionProps) {
           {...form.getInputProps('name')}
           label="Name"
           variant="label"
-          placeholder="What are you timing?"
+          placeholder="e.g. Pasta"
           enterKeyHint="done"
           autoFocus={autoFocus}
         />

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../../components/AppText/AppText';
 import { IconButton } from '../../../components/Button/IconButton';
 import { colors } from '../../../constants/colors';
+import { TIMER_LIMIT_HINT } from '../../../constants/messages';
 import { sharedStyles } from '../../../constants/sharedStyles';
-import { TIMER_LIMIT_HINT } from '../describeTimers';
 import { styles } from './AddButton.styles';
 
 interface AddButtonProps {

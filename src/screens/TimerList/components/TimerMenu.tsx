@@ -9,6 +9,7 @@ import { Dialog } from '../../../components/Modal/Dialog';
 import { ModalLayer } from '../../../components/Modal/ModalLayer';
 import { SheetRow } from '../../../components/Modal/SheetRow';
 import { colors } from '../../../constants/colors';
+import { TIMER_LIMIT_HINT } from '../../../constants/messages';
 import type { Timer } from '../../../domain/timer';
 import { canAddTimer } from '../../../domain/timerList';
 import { useStoreDispatch, useStoreSelector } from '../../../hooks/useStore';
@@ -16,7 +17,6 @@ import { useTimerCommand } from '../../../hooks/useTimerCommand';
 import { useToday } from '../../../hooks/useToday';
 import { setScrollTarget } from '../../../redux/slices/runtimeSlice';
 import { deleteTimer, duplicateTimer } from '../../../redux/slices/timersSlice';
-import { TIMER_LIMIT_HINT } from '../describeTimers';
 import { listMenuControls } from '../timerControls';
 
 interface TimerMenuProps {

@@ -20,50 +20,86 @@ interface CardSummaryProps {
 
 export function CardSummary({ timer, isOnScreen }: CardSummaryProps) {
   const today = useToday();
-  const { isNarrow } = useLayoutClass();
+  const { isNarrow, isLargeText } = useLayoutClass();
   const progress = useSharedValue(getProgress(timer, Date.now()));
   const { label, color, icon } = getStateAppearance(timer);
-  const [firstNoteLine] = timer.note.split(/\r?\n/);
 
-  return (
-    <View style={styles.summary}>
-      <ProgressRing
-        size={isNarrow ? 52 : 64}
-        color={color}
-        icon={icon}
-        progress={progress}
-      />
-      <View style={sharedStyles.fill}>
-        <View style={styles.titleRow}>
-          <AppText variant="subheading" style={styles.name}>
-            {timer.name}
-          </AppText>
-          <View style={styles.stateSlot}>
-            <AppText variant="badge" color={color} style={styles.badge}>
-              {label}
-            </AppText>
+  const ring = (
+    <ProgressRing
+      size={isNarrow ? 56 : 64}
+      color={color}
+      icon={icon}
+      progress={progress}
+    />
+  );
+  const name = (
+    <AppText variant="subheading" style={sharedStyles.fill}>
+      {timer.name}
+    </AppText>
+  );
+  const stateBadge = (
+    <AppText variant="badge" color={color} style={styles.badge}>
+      {label}
+    </AppText>
+  );
+  const note = timer.note !== '' && (
+    <AppText variant="caption" color={colors.secondaryText} numberOfLines={1}>
+      {timer.note.split(/\r?\n/)[0]}
+    </AppText>
+  );
+  const readout = (
+    <Readout timer={timer} isTicking={isOnScreen} progress={progress} />
+  );
+  const runDetail = (
+    <AppText
+      variant="caption"
+      color={colors.secondaryText}
+      isTabular
+      style={!isNarrow && styles.trailingDetail}
+    >
+      {/* A blank line keeps the card's height equal in every state. */}
+      {describeRun(timer, today) ?? ' '}
+    </AppText>
+  );
+
+  if (isNarrow) {
+    return (
+      <>
+        <View>
+          <View style={styles.titleRow}>{name}</View>
+          {note}
+        </View>
+        <View style={styles.summary}>
+          {ring}
+          <View style={sharedStyles.fill}>
+            {readout}
+            <View
+              style={
+                isLargeText
+                  ? styles.statusColumn
+                  : [sharedStyles.row, styles.statusRow]
+              }
+            >
+              {stateBadge}
+              {runDetail}
+            </View>
           </View>
         </View>
-        {timer.note !== '' && (
-          <AppText
-            variant="caption"
-            color={colors.secondaryText}
-            numberOfLines={1}
-          >
-            {firstNoteLine}
-          </AppText>
-        )}
-        <View style={!isNarrow && styles.timeRow}>
-          <Readout timer={timer} isTicking={isOnScreen} progress={progress} />
-          <AppText
-            variant="caption"
-            color={colors.secondaryText}
-            isTabular
-            style={!isNarrow && styles.runDetail}
-          >
-            {/* A blank line keeps the card's height equal in every state. */}
-            {describeRun(timer, today) ?? ' '}
-          </AppText>
+      </>
+    );
+  }
+  return (
+    <View style={styles.summary}>
+      {ring}
+      <View style={sharedStyles.fill}>
+        <View style={styles.titleRow}>
+          {name}
+          <View style={styles.stateSlot}>{stateBadge}</View>
+        </View>
+        {note}
+        <View style={sharedStyles.row}>
+          {readout}
+          {runDetail}
         </View>
       </View>
     </View>

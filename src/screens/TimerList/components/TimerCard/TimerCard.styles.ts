@@ -15,22 +15,24 @@ export const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: PADDING },
   titleRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'flex-start',
     marginEnd: 22,
   },
-  name: { flexGrow: 1, flexBasis: 72 },
   // Fits the longest label, so the name wraps equally in every state.
   stateSlot: { minWidth: 84, alignItems: 'flex-end' },
   badge: {
+    flexShrink: 0,
     overflow: 'hidden',
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: spacing.md,
     backgroundColor: colors.background,
   },
-  timeRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  runDetail: { flex: 1, textAlign: 'right' },
+  narrowBadge: { paddingHorizontal: spacing.xs, borderRadius: spacing.sm },
+  // Fits a two-line detail, such as an end on an earlier day.
+  statusRow: { minHeight: 32 },
+  statusColumn: { alignItems: 'flex-start' },
+  trailingDetail: { flex: 1, textAlign: 'right' },
   schedule: { gap: 6 },
   dayChips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   controls: { paddingHorizontal: PADDING, paddingBottom: PADDING },
