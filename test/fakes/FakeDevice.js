@@ -20,6 +20,8 @@ export class FakeDevice {
   isForeground = false;
   /** True from a force-stop until the user opens the app. */
   isForceStopped = false;
+  /** Whether a process ends as soon as it has handled a background event. */
+  killsHeadlessProcess = false;
 
   constructor({ platform = 'ios', permission = 'granted', now }) {
     jest.useFakeTimers({ now, doNotFake: ['nextTick', 'queueMicrotask'] });
@@ -88,6 +90,14 @@ export class FakeDevice {
     }
   }
 
+  /** A change in the system settings. Blocking the app also empties its tray. */
+  setPermission(permission) {
+    this.scheduler.permission = permission;
+    if (!this.scheduler.isAllowed()) {
+      this.scheduler.displayed.clear();
+    }
+  }
+
   async relaunchApp() {
     this.forceQuit();
     await this.openApp();
@@ -101,6 +111,9 @@ export class FakeDevice {
   async emitEvent(event) {
     this.startProcess();
     await this.scheduler.listener(event);
+    if (this.killsHeadlessProcess && !this.isForeground) {
+      this.forceQuit();
+    }
   }
 
   async pressAction(notificationId, command) {
