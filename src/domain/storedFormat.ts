@@ -5,7 +5,7 @@ import { type Timer, timerSchema } from './timer';
 
 export interface ParseResult<Value> {
   value: Value;
-  /** True if `value` does not represent all of the stored text. */
+  /** True if the stored text holds user data that `value` lacks. */
   isDamaged: boolean;
 }
 
@@ -48,7 +48,9 @@ export function parseSettings(text: string | null): ParseResult<Settings> {
   return { value: data ?? DEFAULT_SETTINGS, isDamaged: !success };
 }
 
-/** Damaged notices are dropped: the next synchronization rebuilds them. */
-export function parseNotices(text: string | null): AutoStartNotice[] {
-  return parseRecords(text, noticeSchema).value;
+/** Unreadable notices are no loss: the next synchronization rebuilds them. */
+export function parseNotices(
+  text: string | null,
+): ParseResult<AutoStartNotice[]> {
+  return { ...parseRecords(text, noticeSchema), isDamaged: false };
 }

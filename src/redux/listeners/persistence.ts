@@ -1,4 +1,5 @@
 import {
+  type ParseResult,
   parseNotices,
   parseSettings,
   parseTimers,
@@ -35,40 +36,38 @@ export function startPersistence(
   store: Store,
   storage: KeyValueStorage,
 ): SerialTask {
-  // An absent key is equivalent to its initial value, and is not written.
-  const storedTexts = new Map(serializeState(store.getState()));
+  /** For each key, the serialized value that the storage is known to hold. */
+  const storedTexts = new Map<string, string>();
   const backups: Entry[] = [];
 
-  async function readText(key: string) {
-    const text = await storage.getItem(key);
-    if (text !== null) {
-      storedTexts.set(key, text);
+  function acceptValue<Value>(
+    key: string,
+    text: string | null,
+    parse: (text: string | null) => ParseResult<Value>,
+  ): Value {
+    const { value, isDamaged } = parse(text);
+    if (isDamaged && text !== null) {
+      backups.push([`${key}.backup.${Date.now()}`, text]);
+    } else {
+      storedTexts.set(key, JSON.stringify(value));
     }
-    return text;
+    return value;
   }
 
   async function readState() {
     const [timersText, settingsText, noticesText, damageText] =
       await Promise.all([
-        readText('timers'),
-        readText('settings'),
-        readText('notices'),
-        readText('hasUnreportedDamage'),
+        storage.getItem('timers'),
+        storage.getItem('settings'),
+        storage.getItem('notices'),
+        storage.getItem('hasUnreportedDamage'),
       ]);
-    const timers = parseTimers(timersText);
-    const settings = parseSettings(settingsText);
-    if (timers.isDamaged && timersText !== null) {
-      backups.push([`timers.backup.${Date.now()}`, timersText]);
-    }
-    if (settings.isDamaged && settingsText !== null) {
-      backups.push([`settings.backup.${Date.now()}`, settingsText]);
-    }
-    return restoreState({
-      timers: timers.value,
-      settings: settings.value,
-      notices: parseNotices(noticesText),
-      hasUnreportedDamage: backups.length > 0 || damageText === 'true',
-    });
+    storedTexts.set('hasUnreportedDamage', damageText ?? 'false');
+    const timers = acceptValue('timers', timersText, parseTimers);
+    const settings = acceptValue('settings', settingsText, parseSettings);
+    const notices = acceptValue('notices', noticesText, parseNotices);
+    const hasUnreportedDamage = backups.length > 0 || damageText === 'true';
+    return restoreState({ timers, settings, notices, hasUnreportedDamage });
   }
 
   async function loadState() {
