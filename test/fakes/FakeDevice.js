@@ -18,8 +18,6 @@ export class FakeDevice {
   /** Null while the app's process is dead. */
   store = null;
   isForeground = false;
-  /** True from a force-stop until the user opens the app. */
-  isForceStopped = false;
   /** Whether a process ends as soon as it has handled a background event. */
   killsHeadlessProcess = false;
 
@@ -56,7 +54,6 @@ export class FakeDevice {
 
   async openApp() {
     this.isForeground = true;
-    this.isForceStopped = false;
     this.startProcess();
     this.lifecycleListener();
     await this.waitUntilIdle();
@@ -83,7 +80,6 @@ export class FakeDevice {
   /** Android's force-stop, which disarms alarms but leaves them listed. */
   forceStop() {
     this.forceQuit();
-    this.isForceStopped = true;
     this.scheduler.displayed.clear();
     for (const notification of this.scheduler.pending.values()) {
       notification.isArmed = false;

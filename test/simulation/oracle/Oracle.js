@@ -147,12 +147,8 @@ export class Oracle {
       skipNextStart: () => timer.skipNextStart(),
       undoSkip: () => timer.undoSkip(),
     };
-    const isRestart = type === 'start' && timer.state === 'finished';
     transitions[type]();
-    if (
-      isRestart ||
-      ['stopAlert', 'reset', 'complete', 'extend'].includes(type)
-    ) {
+    if (type !== 'skipNextStart' && type !== 'undoSkip') {
       this.endAlert(timerId);
     }
   }
