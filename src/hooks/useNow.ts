@@ -1,5 +1,10 @@
-import { useEffect, useReducer } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { SECOND_MS } from '../domain/wallTime';
+
+function getLastTickAt(anchorAt: number, intervalMs: number): number {
+  const tickCount = Math.floor((Date.now() - anchorAt) / intervalMs);
+  return anchorAt + tickCount * intervalMs;
+}
 
 /**
  * Returns the current time, and renders again whenever the clock is a whole
@@ -9,18 +14,29 @@ export function useNow(
   anchorAt: number | null,
   intervalMs = SECOND_MS,
 ): number {
-  const [, requestRender] = useReducer((count: number) => count + 1, 0);
-  const now = Date.now();
+  const subscribe = useCallback(
+    (onTick: () => void) => {
+      let timeout: ReturnType<typeof setTimeout> | undefined;
 
-  useEffect(() => {
-    if (anchorAt === null) {
-      return;
-    }
-    const tickCount = Math.floor((now - anchorAt) / intervalMs);
-    const nextTickAt = anchorAt + (tickCount + 1) * intervalMs;
-    const timeout = setTimeout(requestRender, nextTickAt - Date.now());
-    return () => clearTimeout(timeout);
-  });
+      function scheduleTick() {
+        if (anchorAt === null) {
+          return;
+        }
+        const nextTickAt = getLastTickAt(anchorAt, intervalMs) + intervalMs;
+        timeout = setTimeout(() => {
+          scheduleTick();
+          onTick();
+        }, nextTickAt - Date.now());
+      }
 
-  return now;
+      scheduleTick();
+      return () => clearTimeout(timeout);
+    },
+    [anchorAt, intervalMs],
+  );
+
+  useSyncExternalStore(subscribe, () =>
+    anchorAt === null ? null : getLastTickAt(anchorAt, intervalMs),
+  );
+  return Date.now();
 }

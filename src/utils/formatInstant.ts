@@ -7,8 +7,6 @@ function formatClockTime(instant: number): string {
 
 function formatDay(instant: number, today: number): string {
   switch (getLocalDay(instant) - today) {
-    case -1:
-      return 'yesterday';
     case 0:
       return 'today';
     case 1:
@@ -23,11 +21,11 @@ export function formatDayAndTime(instant: number, today: number): string {
   return `${formatDay(instant, today)} at ${formatClockTime(instant)}`;
 }
 
-/** "at 18:42" on local day `today`, otherwise "yesterday at 18:42". */
+/** "at 18:42" on local day `today`, otherwise "Thu at 18:42". */
 export function formatMoment(instant: number, today: number): string {
   return getLocalDay(instant) === today
     ? `at ${formatClockTime(instant)}`
-    : formatDayAndTime(instant, today);
+    : `${formatWeekday(instant, today)} at ${formatClockTime(instant)}`;
 }
 
 /** "Fri", or "Fri 15 Jan" once the weekday alone would be ambiguous. */
