@@ -111,7 +111,7 @@ test('on iOS, a due trigger does not take the slot of an extended run', async ()
     FORCE_QUIT,
   ]);
   await simulation.advanceTo(Date.now() + 20 * SECOND_MS);
-  await applySteps(simulation, [OPEN_APP, FORCE_QUIT]);
+  await applySteps(simulation, [OPEN_APP, { type: 'sendToBackground' }]);
   await simulation.advanceTo(simulation.oracle.getTimer(timerId).endAt);
   await simulation.applyStep({
     type: 'pressNotificationButton',

@@ -45,6 +45,9 @@ export class AlertLedger {
       const isOnTime = delivery.deliveredAt === entry.dueAt;
       entry.channel = isOnTime ? 'notification' : 'deferredNotification';
     }
+    if (entry?.event.kind === 'start' && !delivery.weeklyTime) {
+      this.policy.recordOneShotStart(entry.event);
+    }
     return entry?.event;
   }
 

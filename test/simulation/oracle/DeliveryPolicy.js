@@ -14,6 +14,7 @@ export class DeliveryPolicy {
   wasPlanFull = false;
   reminderAt = null;
   firstDroppedStartAt = null;
+  oneShotStartAtByTimerId = new Map();
 
   constructor(platform, calendar) {
     this.platform = platform;
@@ -52,6 +53,10 @@ export class DeliveryPolicy {
         this.blockedReason !== null ||
         planAgeMs > IOS_HORIZON_MS - WEEK_MS)
     );
+  }
+
+  recordOneShotStart({ timerId, at }) {
+    this.oneShotStartAtByTimerId.set(timerId, at);
   }
 
   recordReminder(deliveredAt) {
@@ -104,8 +109,10 @@ export class DeliveryPolicy {
     return isDisplaced ? 'displacedByEnds' : null;
   }
 
-  claimIosExemption({ kind, at, startedAt }) {
-    if (startedAt <= this.lastAppRunAt) {
+  claimIosExemption({ kind, timerId, at, startedAt }) {
+    const hadStartNotice =
+      this.oneShotStartAtByTimerId.get(timerId) === startedAt;
+    if (startedAt <= this.lastAppRunAt || hadStartNotice) {
       return null;
     }
     const isAfterReminder =
