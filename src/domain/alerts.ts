@@ -2,7 +2,7 @@ import { getOneShotId } from './notifications/notificationId';
 import { type AlertPermission, canNotify } from './notifications/permission';
 import { type AutoStartNotice, wasEndScheduled } from './notifications/record';
 import type { Timer } from './timer';
-import { findTimer } from './timerList';
+import { findTimer, mapTimers } from './timerList';
 
 /** How long after its end an alert rings, and opens the overlay on return. */
 export const ALERT_WINDOW_MS = 60_000;
@@ -13,6 +13,11 @@ export interface Alert {
   endedAt: number;
   /** `delegated`: silent because a notification is expected to have rung. */
   sound: 'ringing' | 'silent' | 'delegated';
+}
+
+export interface UnshownAlert {
+  timerId: string;
+  sound: 'ringing' | 'delegated';
 }
 
 /** Lists the alerts that are open in `timers` but not in `previousTimers`. */
@@ -29,32 +34,48 @@ export function listNewAlerts(
 }
 
 /**
- * Lists the alerts to show on launch or on return to the foreground.
- * `previousTimers` and `notices` are the state before the catch-up to `now`.
+ * Lists the alerts that opened outside the foreground. `previousTimers` and
+ * `notices` are the state before their runs ended.
  */
-export function listAlertsOnForeground(
+export function listUnshownAlerts(
   previousTimers: Timer[],
   notices: AutoStartNotice[],
   timers: Timer[],
-  now: number,
-): Alert[] {
-  return timers.flatMap(({ id: timerId, openAlertAt: endedAt }): Alert[] => {
+): UnshownAlert[] {
+  return listNewAlerts(previousTimers, timers).map(({ timerId, endedAt }) => {
     const previous = findTimer(previousTimers, timerId);
-    if (
-      previous === undefined ||
-      endedAt === null ||
-      Math.abs(now - endedAt) > ALERT_WINDOW_MS
-    ) {
-      return [];
-    }
-    if (previous.openAlertAt === endedAt) {
-      return [{ timerId, endedAt, sound: 'silent' }];
-    }
-    const wasScheduled = wasEndScheduled(previous, notices, endedAt);
-    return [
-      { timerId, endedAt, sound: wasScheduled ? 'delegated' : 'ringing' },
-    ];
+    const wasScheduled =
+      previous !== undefined && wasEndScheduled(previous, notices, endedAt);
+    return { timerId, sound: wasScheduled ? 'delegated' : 'ringing' };
   });
+}
+
+export function markAlertsUnshown(
+  timers: Timer[],
+  alerts: UnshownAlert[],
+): Timer[] {
+  return mapTimers(timers, timer => {
+    const alert = alerts.find(({ timerId }) => timerId === timer.id);
+    return alert ? { ...timer, unshownAlertSound: alert.sound } : timer;
+  });
+}
+
+export function markAlertsShown(timers: Timer[]): Timer[] {
+  return mapTimers(timers, timer =>
+    timer.unshownAlertSound === null
+      ? timer
+      : { ...timer, unshownAlertSound: null },
+  );
+}
+
+/** Lists the alerts to show on launch or on return to the foreground. */
+export function listAlertsOnForeground(timers: Timer[], now: number): Alert[] {
+  return timers.flatMap(
+    ({ id: timerId, openAlertAt: endedAt, unshownAlertSound }): Alert[] =>
+      endedAt === null || Math.abs(now - endedAt) > ALERT_WINDOW_MS
+        ? []
+        : [{ timerId, endedAt, sound: unshownAlertSound ?? 'silent' }],
+  );
 }
 
 /** Lists the alerts whose notification is still pending or was blocked. */

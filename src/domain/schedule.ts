@@ -67,6 +67,7 @@ export function autoStartTimer(timer: Timer, occurrence: Occurrence): Timer {
   return {
     ...restartTimer(timer, occurrence.startAt),
     openAlertAt: timer.openAlertAt,
+    unshownAlertSound: timer.unshownAlertSound,
     lastAutoStartDate: occurrence.date,
     scheduleHandledUntil: occurrence.startAt,
     updatedAt: occurrence.startAt,

@@ -27,6 +27,8 @@ export const timerSchema = z
      * `endedAt` it survives an auto-start, which must not cut an alert short.
      */
     openAlertAt: instant.nullable(),
+    /** The sound of an open alert that the overlay has not shown yet. */
+    unshownAlertSound: z.enum(['ringing', 'delegated']).nullable(),
     repeatDays: z.array(z.number().int().min(1).max(7)),
     autoStartTime: z
       .string()

@@ -8,6 +8,7 @@ const CLEARED_RUN = {
   roundingMs: 0,
   endedAt: null,
   openAlertAt: null,
+  unshownAlertSound: null,
   notificationId: null,
 } as const;
 

@@ -1,7 +1,14 @@
 import { getNextStart } from '../schedule';
 import type { Settings } from '../settings';
 import type { Timer } from '../timer';
-import { DAY_MS, MINUTE_MS, WEEK_MS, toInstant, toWallTime } from '../wallTime';
+import {
+  DAY_MS,
+  MINUTE_MS,
+  SECOND_MS,
+  WEEK_MS,
+  toInstant,
+  toWallTime,
+} from '../wallTime';
 import type { SchedulerCapabilities } from './capabilities';
 import {
   type PlannedNotification,
@@ -102,8 +109,10 @@ function getReminderTime(coveredUntil: number, now: number): number {
  * first pass. While that pass is ahead, this defers it to the end of the hour.
  */
 function avoidEarlyFiring(fireAt: number, now: number): number {
-  const firstPassAt = toInstant(toWallTime(fireAt));
-  if (firstPassAt === fireAt || firstPassAt <= now) {
+  // Rounding up to the trigger's whole second can enter the second pass.
+  const triggerAt = Math.ceil(fireAt / SECOND_MS) * SECOND_MS;
+  const firstPassAt = toInstant(toWallTime(triggerAt));
+  if (firstPassAt === triggerAt || firstPassAt <= now) {
     return fireAt;
   }
   const nextMinute = (Math.floor(fireAt / MINUTE_MS) + 1) * MINUTE_MS;
@@ -127,7 +136,7 @@ export function planNotifications(
   const needsReminder = oneShots.length > 0 && !capabilities.wakesOnDelivery;
   const reservedCount =
     runningEnds.length + weeklyFirings.length + (needsReminder ? 1 : 0);
-  const freeCount = capabilities.maxPendingCount - reservedCount;
+  const freeCount = Math.max(0, capabilities.maxPendingCount - reservedCount);
   const ranked = [...oneShots].sort(compareByPriority);
   const droppedEnd = ranked.slice(freeCount).find(({ kind }) => kind === 'end');
   const truncatedAt = droppedEnd?.occurrence.startAt ?? null;

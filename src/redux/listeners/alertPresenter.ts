@@ -1,4 +1,8 @@
-import { listAlertsOnForeground, listNewAlerts } from '../../domain/alerts';
+import {
+  listAlertsOnForeground,
+  listNewAlerts,
+  listUnshownAlerts,
+} from '../../domain/alerts';
 import type { AppLifecycle } from '../../services/lifecycle/AppLifecycle';
 import { selectIsForeground, selectIsLoaded, selectTimers } from '../selectors';
 import {
@@ -7,6 +11,7 @@ import {
   enterForeground,
 } from '../sharedActions';
 import { presentAlerts } from '../slices/alertsSlice';
+import { recordUnshownAlerts } from '../slices/timersSlice';
 import type { Store } from '../store';
 import { observeState } from './observeState';
 
@@ -17,10 +22,9 @@ export function startAlertPresenter(
 ): void {
   function handleForeground() {
     const now = Date.now();
-    const { timers: previousTimers, notices } = store.getState();
     store.dispatch(advanceClock({ now }));
     const { timers } = store.getState();
-    const alerts = listAlertsOnForeground(previousTimers, notices, timers, now);
+    const alerts = listAlertsOnForeground(timers, now);
     store.dispatch(enterForeground({ alerts }));
   }
 
@@ -37,12 +41,21 @@ export function startAlertPresenter(
     }
   }
 
-  lifecycle.subscribe(updateForeground);
-  observeState(store, [selectIsLoaded], updateForeground);
-  observeState(store, [selectTimers], (state, previousState) => {
-    const alerts = listNewAlerts(previousState.timers, state.timers);
-    if (selectIsForeground(previousState) && alerts.length > 0) {
-      store.dispatch(presentAlerts(alerts));
+  // Timers are observed first, so the restored ones are seen before the catch-up.
+  observeState(store, [selectTimers], ({ timers }, previousState) => {
+    const { timers: previousTimers, notices } = previousState;
+    const alerts = listNewAlerts(previousTimers, timers);
+    if (alerts.length === 0 || !selectIsLoaded(previousState)) {
+      return;
     }
+    store.dispatch(
+      selectIsForeground(previousState)
+        ? presentAlerts(alerts)
+        : recordUnshownAlerts(
+            listUnshownAlerts(previousTimers, notices, timers),
+          ),
+    );
   });
+  observeState(store, [selectIsLoaded], updateForeground);
+  lifecycle.subscribe(updateForeground);
 }

@@ -68,7 +68,8 @@ export async function applyPlan(
   );
   const retainedIds = new Set([
     ...protectedIds,
-    ...planned.map(({ id }) => id),
+    // Without permission a trigger cannot be updated, so it is cancelled.
+    ...(canNotify(permission) ? planned.map(({ id }) => id) : []),
   ]);
 
   for (const { id } of pending.filter(item => !retainedIds.has(item.id))) {

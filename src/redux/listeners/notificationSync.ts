@@ -1,4 +1,5 @@
 import { listUnannouncedAlerts } from '../../domain/alerts';
+import { parseNotificationId } from '../../domain/notifications/notificationId';
 import { canNotify } from '../../domain/notifications/permission';
 import { planNotifications } from '../../domain/notifications/plan';
 import { listNotices } from '../../domain/notifications/record';
@@ -53,19 +54,29 @@ export function startNotificationSync(
     );
     store.dispatch(setAlertSound({ timerIds, sound: 'ringing' }));
 
-    const plan = planNotifications(timers, settings, capabilities, now);
+    const protectedIds = pendingIds.filter(
+      id =>
+        !runtime.isForeground &&
+        !deliveredIds.includes(id) &&
+        isAwaitingDelivery(id, timers, capabilities, now),
+    );
+    // A due one-shot is not in the plan, but keeps its slot until it fires.
+    const maxPendingCount =
+      capabilities.maxPendingCount -
+      protectedIds.filter(id => !parseNotificationId(id).isWeekly).length;
+    const plan = planNotifications(
+      timers,
+      settings,
+      { ...capabilities, maxPendingCount },
+      now,
+    );
     const rescheduleAll =
       !hasRescheduledAll && runtime.isForeground && canNotify(permission);
     const scheduled = await applyPlan(scheduler, plan.notifications, {
       permission,
       pending,
       rescheduleAll,
-      protectedIds: pendingIds.filter(
-        id =>
-          !runtime.isForeground &&
-          !deliveredIds.includes(id) &&
-          isAwaitingDelivery(id, timers, capabilities, now),
-      ),
+      protectedIds,
     });
     hasRescheduledAll ||= rescheduleAll;
     store.dispatch(

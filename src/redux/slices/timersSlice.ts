@@ -1,4 +1,9 @@
 import { type PayloadAction, createSlice, current } from '@reduxjs/toolkit';
+import {
+  type UnshownAlert,
+  markAlertsShown,
+  markAlertsUnshown,
+} from '../../domain/alerts';
 import { type TimerCommand, applyCommand } from '../../domain/commands';
 import type { TimerFields } from '../../domain/editing/timerFields';
 import type { Timer } from '../../domain/timer';
@@ -11,7 +16,12 @@ import {
   updateTimerFields,
 } from '../../domain/timerList';
 import { recordNotificationIds } from '../../domain/notifications/record';
-import { advanceClock, recordScheduled, restoreState } from '../sharedActions';
+import {
+  advanceClock,
+  enterForeground,
+  recordScheduled,
+  restoreState,
+} from '../sharedActions';
 
 /** Defines a reducer whose action is stamped with the time of its creation. */
 function defineTimedReducer<Payload extends object>(
@@ -62,6 +72,8 @@ export const timersSlice = createSlice({
     ),
     deleteTimer: (timers, { payload: timerId }: PayloadAction<string>) =>
       timers.filter(timer => timer.id !== timerId),
+    recordUnshownAlerts: (draft, { payload }: PayloadAction<UnshownAlert[]>) =>
+      markAlertsUnshown(current(draft), payload),
   },
   extraReducers: builder =>
     builder
@@ -69,6 +81,7 @@ export const timersSlice = createSlice({
       .addCase(advanceClock, (draft, { payload }) =>
         advanceTimers(current(draft), payload.now),
       )
+      .addCase(enterForeground, draft => markAlertsShown(current(draft)))
       .addCase(recordScheduled, (draft, { payload }) =>
         recordNotificationIds(current(draft), payload.scheduledIds),
       ),
@@ -81,4 +94,5 @@ export const {
   runCommand,
   clearCompleted,
   deleteTimer,
+  recordUnshownAlerts,
 } = timersSlice.actions;
