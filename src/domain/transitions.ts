@@ -54,7 +54,13 @@ export function resetTimer(timer: Timer): Timer {
 
 /** Runs the timer for its full duration, counted from `startAt`. */
 export function restartTimer(timer: Timer, startAt: number): Timer {
-  return startTimer(resetTimer(timer), startAt);
+  const endAt = startAt + timer.durationSec * SECOND_MS;
+  return {
+    ...timer,
+    ...getIdleState(timer.durationSec),
+    state: 'running',
+    endAt,
+  };
 }
 
 export function extendTimer(

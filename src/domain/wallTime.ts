@@ -33,11 +33,14 @@ export function toWallTime(instant: number): number {
  * none inside a daylight-saving gap, two inside a repeated hour, otherwise one.
  */
 export function listInstants(wallTime: number): number[] {
-  const candidates = new Set([
-    wallTime - getUtcOffsetMs(wallTime - DAY_MS),
-    wallTime - getUtcOffsetMs(wallTime + DAY_MS),
-  ]);
-  return [...candidates].filter(instant => toWallTime(instant) === wallTime);
+  const byEarlierOffset = wallTime - getUtcOffsetMs(wallTime - DAY_MS);
+  const byLaterOffset = wallTime - getUtcOffsetMs(wallTime + DAY_MS);
+  if (byEarlierOffset === byLaterOffset) {
+    return [byEarlierOffset];
+  }
+  return [byEarlierOffset, byLaterOffset].filter(
+    instant => toWallTime(instant) === wallTime,
+  );
 }
 
 /**

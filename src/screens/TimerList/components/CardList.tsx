@@ -9,6 +9,7 @@ import { selectIsForeground } from '../../../redux/selectors';
 import { useScrollToTarget } from '../useScrollToTarget';
 import { ADD_BUTTON_CLEARANCE } from './AddButton.styles';
 import { Banners } from './Banners';
+import { IsOnScreenContext } from './TimerCard/IsOnScreenContext';
 import { TimerCard } from './TimerCard/TimerCard';
 
 interface CardListProps {
@@ -44,14 +45,11 @@ export function CardList({ timers, onEdit, onOpenMenu }: CardListProps) {
       data={timers}
       keyExtractor={getTimerId}
       renderItem={({ item, index }) => (
-        <TimerCard
-          timer={item}
-          isOnScreen={
-            isForeground && isFocused && visibleIndexes.includes(index)
-          }
-          onEdit={onEdit}
-          onOpenMenu={onOpenMenu}
-        />
+        <IsOnScreenContext
+          value={isForeground && isFocused && visibleIndexes.includes(index)}
+        >
+          <TimerCard timer={item} onEdit={onEdit} onOpenMenu={onOpenMenu} />
+        </IsOnScreenContext>
       )}
       ListHeaderComponent={Banners}
       contentContainerStyle={{

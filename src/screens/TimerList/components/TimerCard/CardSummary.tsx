@@ -13,12 +13,7 @@ import { Readout } from './Readout';
 import { styles } from './TimerCard.styles';
 import { getStateAppearance } from './stateAppearance';
 
-interface CardSummaryProps {
-  timer: Timer;
-  isOnScreen: boolean;
-}
-
-export function CardSummary({ timer, isOnScreen }: CardSummaryProps) {
+export function CardSummary({ timer }: { timer: Timer }) {
   const today = useToday();
   const { isNarrow, isLargeText } = useLayoutClass();
   const progress = useSharedValue(getProgress(timer, Date.now()));
@@ -47,9 +42,7 @@ export function CardSummary({ timer, isOnScreen }: CardSummaryProps) {
       {timer.note.split(/\r?\n/)[0]}
     </AppText>
   );
-  const readout = (
-    <Readout timer={timer} isTicking={isOnScreen} progress={progress} />
-  );
+  const readout = <Readout timer={timer} progress={progress} />;
   const runDetail = (
     <AppText
       variant="caption"

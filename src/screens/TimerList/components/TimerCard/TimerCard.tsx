@@ -13,18 +13,11 @@ import { getStateAppearance } from './stateAppearance';
 
 interface TimerCardProps {
   timer: Timer;
-  /** Only a card on screen ticks. */
-  isOnScreen: boolean;
   onEdit: (timerId: string) => void;
   onOpenMenu: (timerId: string) => void;
 }
 
-function TimerCardView({
-  timer,
-  isOnScreen,
-  onEdit,
-  onOpenMenu,
-}: TimerCardProps) {
+function TimerCardView({ timer, onEdit, onOpenMenu }: TimerCardProps) {
   const { color } = getStateAppearance(timer);
   return (
     <View
@@ -38,7 +31,7 @@ function TimerCardView({
         onPress={() => onEdit(timer.id)}
         onLongPress={() => onOpenMenu(timer.id)}
       >
-        <CardSummary timer={timer} isOnScreen={isOnScreen} />
+        <CardSummary timer={timer} />
         {isRoutine(timer) && <CardSchedule timer={timer} />}
       </Touchable>
       <CardControls timer={timer} />
