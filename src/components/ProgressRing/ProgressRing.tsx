@@ -35,9 +35,9 @@ export function ProgressRing({
   const arcLength = 2 * Math.PI * radius;
   const circle = { cx: size / 2, cy: size / 2, r: radius, strokeWidth };
   const arcProps = useAnimatedProps(() => ({
-    strokeDashoffset: arcLength * (1 - progress.get()),
-    // The round cap of an empty arc would still draw a dot.
-    strokeOpacity: progress.get() > 0 ? 1 : 0,
+    // An empty arc moves off the path, or its round cap would draw a dot.
+    strokeDashoffset:
+      progress.get() > 0 ? arcLength * (1 - progress.get()) : arcLength + 1,
   }));
 
   return (
@@ -50,7 +50,7 @@ export function ProgressRing({
             fill="none"
             stroke={color}
             strokeLinecap="round"
-            strokeDasharray={[arcLength, arcLength]}
+            strokeDasharray={[arcLength, 2 * arcLength]}
             animatedProps={arcProps}
           />
         </Svg>

@@ -38,6 +38,8 @@ export function startNotificationSync(
   // A force-stop on Android kills the alarms but leaves them listed as pending.
   // Only opening the app ends a force-stop, so the first foreground run resets.
   let hasRescheduledAll = false;
+  // Recording a run's result changes the timers, but needs no further run.
+  let isRecording = false;
 
   async function updatePending() {
     const deliveredIds = reportedIds.splice(0);
@@ -79,6 +81,7 @@ export function startNotificationSync(
       protectedIds,
     });
     hasRescheduledAll ||= rescheduleAll;
+    isRecording = true;
     store.dispatch(
       recordScheduled({
         scheduledIds: scheduled.map(({ id }) => id),
@@ -86,6 +89,7 @@ export function startNotificationSync(
         truncatedAt: canNotify(permission) ? plan.truncatedAt : null,
       }),
     );
+    isRecording = false;
   }
 
   const task = createSerialTask('Synchronizing notifications', async () => {
@@ -96,7 +100,11 @@ export function startNotificationSync(
   observeState(
     store,
     [selectTimers, selectSettings, selectIsForeground, selectCalendar],
-    task.requestRun,
+    () => {
+      if (!isRecording) {
+        task.requestRun();
+      }
+    },
   );
   return {
     ...task,
