@@ -20,7 +20,8 @@ interface CardListProps {
 
 const VIEWABILITY_CONFIG = {
   minimumViewTime: 0,
-  itemVisiblePercentThreshold: 0,
+  // Neither the readout nor the ring is within 5% of a card's edge.
+  itemVisiblePercentThreshold: 5,
 };
 const CONTENT_POSITION_CONFIG = { disabled: true };
 

@@ -1,4 +1,5 @@
 import { useContext, useLayoutEffect } from 'react';
+import { PixelRatio } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { AppText } from '../../../../components/AppText/AppText';
 import { getProgress, getRemainingSec } from '../../../../domain/countdown';
@@ -13,11 +14,15 @@ interface ReadoutProps {
   progress: SharedValue<number>;
 }
 
+/** About one step per pixel of the ring: a smaller move is not worth a redraw. */
+const RING_STEP_COUNT = PixelRatio.getPixelSizeForLayoutSize(180);
+
 /** The only component of a card that renders on a tick. */
 export function Readout({ timer, progress }: ReadoutProps) {
   const isOnScreen = useContext(IsOnScreenContext);
   const now = useNow(isOnScreen ? timer.endAt : null);
-  const fraction = getProgress(timer, now);
+  const fraction =
+    Math.round(getProgress(timer, now) * RING_STEP_COUNT) / RING_STEP_COUNT;
 
   useLayoutEffect(() => progress.set(fraction), [progress, fraction]);
 
