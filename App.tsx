@@ -3,7 +3,10 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { AlertOverlay } from './src/components/AlertOverlay/AlertOverlay';
 import { SaveFailureToast } from './src/components/Toast/SaveFailureToast';
-import { MainStack, type StackOverrides } from './src/navigation/MainStack';
+import {
+  ScreenNavigator,
+  type StackOverrides,
+} from './src/navigation/ScreenNavigator';
 import type { Store } from './src/redux/store';
 
 interface AppProps {
@@ -16,7 +19,7 @@ export function App({ store, stackOverrides }: AppProps) {
     <Provider store={store}>
       <SafeAreaProvider>
         <StatusBar barStyle="light-content" />
-        <MainStack {...stackOverrides} />
+        <ScreenNavigator {...stackOverrides} />
         <SaveFailureToast />
         <AlertOverlay />
       </SafeAreaProvider>

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { CSSProperties, ReactNode } from 'react';
-import type { StackOverrides } from '../src/navigation/MainStack';
+import type { StackOverrides } from '../src/navigation/ScreenNavigator';
 
 const wrapperStyle: CSSProperties = { display: 'contents' };
 

@@ -27,10 +27,21 @@ test('the delete dialog reuses the modal of the menu', async () => {
   expect(screen.UNSAFE_getByType(Modal).instance).toBe(expectedModal);
 });
 
+// Unlike CSS, Yoga stretches a growing child of a column to the screen's height.
+test('the Create button grows only horizontally', async () => {
+  await renderApp();
+  let container = getButton('Create').parent;
+  while (typeof container.type !== 'string') {
+    container = container.parent;
+  }
+  expect(container).toHaveStyle({ flexDirection: 'row' });
+});
+
 describe('the permission banner', () => {
   test.each([
     ['denied', /Background alerts are off/],
     ['inexact', /Exact alarms are off/],
+    ['channelBlocked', /Some background alerts are off/],
   ])(
     'names the cause when %s and opens the settings',
     async (permission, name) => {

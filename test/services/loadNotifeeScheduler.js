@@ -13,6 +13,8 @@ function createNativeModule(settings) {
     openNotificationSettings: resolveTo(),
     openAlarmPermissionSettings: resolveTo(),
     setNotificationCategories: resolveTo(),
+    getChannels: resolveTo([]),
+    getChannelGroups: resolveTo([]),
     createTriggerNotification: resolveTo(),
     getTriggerNotifications: resolveTo([]),
     getDisplayedNotifications: resolveTo([]),
@@ -49,6 +51,7 @@ export function loadNotifeeScheduler(
     android: { alarm },
     ios: {},
   });
+  native.ANDROID_API_LEVEL = platform === 'android' ? apiLevel : undefined;
   NativeModules.NotifeeApiModule = native;
   const headlessTasks = new Map();
   jest

@@ -44,3 +44,16 @@ test("iOS opens the app's page in the system settings", async () => {
   await scheduler.openSettings();
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });
+
+test.each([
+  ['getChannels', 'alert_bell_vibration_on', 'channelBlocked'],
+  ['getChannelGroups', 'alerts', 'channelBlocked'],
+  ['getChannels', 'notices', 'granted'],
+])(
+  'Android with %s listing %s as blocked reads as %s',
+  async (nativeMethod, id, expected) => {
+    const { scheduler, native } = loadNotifeeScheduler('android');
+    native[nativeMethod].mockResolvedValue([{ id, blocked: true }]);
+    expect(await scheduler.getPermission()).toBe(expected);
+  },
+);

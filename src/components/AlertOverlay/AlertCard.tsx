@@ -26,7 +26,7 @@ interface AlertCardProps {
 const MAX_SHORT_NOTE_LENGTH = 80;
 
 function AlertCardView({ timer, endedAt, isProminent }: AlertCardProps) {
-  const runCommand = useTimerCommand(timer.id);
+  const sendCommand = useTimerCommand(timer.id);
   const extendSec = useStoreSelector(selectExtendSec);
   const { isLargeText } = useLayoutClass();
   const textStyle = isProminent && sharedStyles.centeredText;
@@ -68,7 +68,7 @@ function AlertCardView({ timer, endedAt, isProminent }: AlertCardProps) {
           {...buttonProps}
           label="Stop"
           variant="primary"
-          onPress={() => runCommand({ type: 'stopAlert' })}
+          onPress={() => sendCommand({ type: 'stopAlert' })}
         />
         {/* After an auto-start these two would act on the new run. */}
         {timer.state === 'finished' && (
@@ -77,12 +77,12 @@ function AlertCardView({ timer, endedAt, isProminent }: AlertCardProps) {
               {...buttonProps}
               label={formatExtendLabel(extendSec)}
               disabled={!canExtend(timer, extendSec)}
-              onPress={() => runCommand({ type: 'extend', extendSec })}
+              onPress={() => sendCommand({ type: 'extend', extendSec })}
             />
             <Button
               {...buttonProps}
               label="Complete"
-              onPress={() => runCommand({ type: 'complete' })}
+              onPress={() => sendCommand({ type: 'complete' })}
             />
           </>
         )}

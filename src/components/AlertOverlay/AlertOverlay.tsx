@@ -34,13 +34,15 @@ function AlertStack({ alerts }: { alerts: OpenAlert[] }) {
 
   return (
     <TopLayer label={TITLE} onClose={stopAllAlerts}>
-      {/* `tabIndex` takes the initial focus, so typing cannot press a button. */}
+      {/* In the browser preview, `tabIndex` keeps the initial focus off the buttons. */}
       <View
+        collapsable={false}
         tabIndex={-1}
         style={[styles.backdrop, { paddingTop: top, paddingBottom: bottom }]}
         onAccessibilityEscape={stopAllAlerts}
       >
         <View
+          collapsable={false}
           style={[
             sharedStyles.column,
             styles.stack,

@@ -14,6 +14,7 @@ export function Chip({ label, isSelected, style, ...props }: ChipProps) {
     <Touchable
       aria-label={label}
       aria-checked={isCheckable ? isSelected : undefined}
+      accessibilityState={{ selected: !isCheckable && isSelected }}
       style={[styles.chip, isSelected && styles.selected, style]}
       {...props}
     >

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sharedStyles } from '../../constants/sharedStyles';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../AppText/AppText';
 import { IconButton } from '../Button/IconButton';
 import { styles } from './Modal.styles';
@@ -15,6 +16,7 @@ interface BottomSheetProps {
 
 export function BottomSheet({ title, onClose, children }: BottomSheetProps) {
   const { bottom } = useSafeAreaInsets();
+  useAnnouncement(title);
   return (
     <View
       style={[sharedStyles.column, styles.sheet, { paddingBottom: bottom }]}

@@ -26,7 +26,11 @@ export function ModalLayer({ label, onClose, children }: ModalWindowProps) {
   }
   return (
     <ModalWindow label={label} onClose={onClose} isAnimated={isAnimated}>
-      <View style={styles.backdrop} onAccessibilityEscape={onClose}>
+      <View
+        collapsable={false}
+        style={styles.backdrop}
+        onAccessibilityEscape={onClose}
+      >
         <Pressable
           aria-hidden
           accessible={false}

@@ -3,7 +3,7 @@ import { Modal } from 'react-native';
 import { ToastHost } from '../Toast/ToastHost';
 
 export interface ModalWindowProps {
-  /** The accessible name of the window. */
+  /** Names the window in the browser preview. Phones announce its title instead. */
   label: string;
   /** Called for Android's back button and the screen reader's escape gesture. */
   onClose: () => void;

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { useStoreSelector } from '../../hooks/useStore';
@@ -10,9 +10,11 @@ export function SaveFailureToast() {
   const failureCount = useStoreSelector(
     state => state.storage.writeFailureCount,
   );
+  // The store outlives an Android activity, so earlier failures are excluded.
+  const [initialCount] = useState(failureCount);
 
   useEffect(() => {
-    if (failureCount > 0) {
+    if (failureCount > initialCount) {
       Toast.show({ text1: MESSAGE });
       AccessibilityInfo.announceForAccessibility(MESSAGE);
     }

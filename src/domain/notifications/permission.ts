@@ -1,6 +1,10 @@
-/** `inexact`: notifications are allowed, but Android's exact alarms are not. */
-export type AlertPermission = 'undetermined' | 'denied' | 'inexact' | 'granted';
+/**
+ * On Android, notifications can be allowed while exact alarms are not
+ * (`inexact`), or while a tone's channel is turned off (`channelBlocked`).
+ */
+export type AlertPermission =
+  'undetermined' | 'denied' | 'inexact' | 'channelBlocked' | 'granted';
 
 export function canNotify(permission: AlertPermission): boolean {
-  return permission === 'granted' || permission === 'inexact';
+  return permission !== 'undetermined' && permission !== 'denied';
 }

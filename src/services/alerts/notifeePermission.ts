@@ -5,6 +5,7 @@ import notifee, {
 import { Linking, Platform } from 'react-native';
 import type { AlertPermission } from '../../domain/notifications/permission';
 import type { KeyValueStorage } from '../storage/KeyValueStorage';
+import { NOTICE_CHANNEL_ID } from './androidChannels';
 
 const PERMISSION_REQUESTED_KEY = 'permissionRequested';
 const ANDROID_13_API_LEVEL = 33;
@@ -12,6 +13,16 @@ const ANDROID_13_API_LEVEL = 33;
 /** Android 13 and later report DENIED before the first request too. */
 function isDenialAmbiguous(): boolean {
   return Platform.OS === 'android' && Platform.Version >= ANDROID_13_API_LEVEL;
+}
+
+async function isAlertChannelBlocked(): Promise<boolean> {
+  const [groups, channels] = await Promise.all([
+    notifee.getChannelGroups(),
+    notifee.getChannels(),
+  ]);
+  return [...groups, ...channels].some(
+    ({ id, blocked }) => blocked && id !== NOTICE_CHANNEL_ID,
+  );
 }
 
 export async function readPermission(
@@ -28,9 +39,13 @@ export async function readPermission(
       (await storage.getItem(PERMISSION_REQUESTED_KEY)) === null;
     return isUnrequested ? 'undetermined' : 'denied';
   }
-  return android.alarm === AndroidNotificationSetting.DISABLED
-    ? 'inexact'
-    : 'granted';
+  if (Platform.OS === 'ios') {
+    return 'granted';
+  }
+  if (android.alarm === AndroidNotificationSetting.DISABLED) {
+    return 'inexact';
+  }
+  return (await isAlertChannelBlocked()) ? 'channelBlocked' : 'granted';
 }
 
 export async function promptForPermission(

@@ -1,11 +1,13 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { AppText } from '../../../components/AppText/AppText';
 import { Button } from '../../../components/Button/Button';
 import { Dialog } from '../../../components/Modal/Dialog';
 import { ModalLayer } from '../../../components/Modal/ModalLayer';
 import { SectionCard } from '../../../components/SectionCard/SectionCard';
 import { colors } from '../../../constants/colors';
+import { sharedStyles } from '../../../constants/sharedStyles';
 import { isRoutine } from '../../../domain/schedule';
 import { useStoreDispatch, useStoreSelector } from '../../../hooks/useStore';
 import { selectTimers } from '../../../redux/selectors';
@@ -39,6 +41,7 @@ export function ClearCompletedSection() {
 
   function clearTimers(options: { keepRoutines: boolean }) {
     dispatch(clearCompleted(options));
+    AccessibilityInfo.announceForAccessibility('Completed timers cleared');
     closeDialog();
   }
 
@@ -52,14 +55,16 @@ export function ClearCompletedSection() {
 
   return (
     <SectionCard title="Tidy up" icon={ListChecks}>
-      <AppText aria-live="polite" color={colors.secondaryText}>
+      <AppText color={colors.secondaryText}>
         {describeCompletedCount(completedTimers.length)}
       </AppText>
-      <Button
-        label="Clear completed timers"
-        disabled={completedTimers.length === 0}
-        onPress={handlePress}
-      />
+      <View style={sharedStyles.row}>
+        <Button
+          label="Clear completed timers"
+          disabled={completedTimers.length === 0}
+          onPress={handlePress}
+        />
+      </View>
       {isConfirming && (
         <ModalLayer label={KEEP_QUESTION} onClose={closeDialog}>
           <Dialog

@@ -12,7 +12,7 @@ import { formatDuration, formatMinutes } from '../../../utils/formatDuration';
 import { styles } from '../TimerEditor.styles';
 import type { TimerForm } from '../useTimerForm';
 import { FieldGroup } from './FieldGroup';
-import { NumberField } from './TextField';
+import { NumberField } from './NumberField';
 
 const UNITS = [
   { inputName: 'hours', label: 'Hours', shortLabel: 'h' },

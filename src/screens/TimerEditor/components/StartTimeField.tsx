@@ -5,7 +5,7 @@ import { sharedStyles } from '../../../constants/sharedStyles';
 import { styles } from '../TimerEditor.styles';
 import type { TimerForm } from '../useTimerForm';
 import { FieldGroup } from './FieldGroup';
-import { NumberField } from './TextField';
+import { NumberField } from './NumberField';
 
 export function StartTimeField({ form }: { form: TimerForm }) {
   return (

@@ -1,4 +1,4 @@
-import { type Ref, useState } from 'react';
+import { useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { colors } from '../../../constants/colors';
 import { sharedStyles } from '../../../constants/sharedStyles';
@@ -10,7 +10,7 @@ import {
 import { styles } from './TextField.styles';
 
 export interface TextFieldProps extends TextInputProps {
-  ref: Ref<TextInput>;
+  ref: (input: TextInput | null) => void;
   label: string;
   variant: TextVariant;
   isInvalid: boolean;
@@ -31,7 +31,6 @@ export function TextField({
       aria-label={label}
       autoComplete="off"
       keyboardAppearance="dark"
-      disableFullscreenUI
       placeholderTextColor={colors.secondaryText}
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
@@ -50,18 +49,6 @@ export function TextField({
         setIsFocused(false);
         onBlur?.(event);
       }}
-      {...props}
-    />
-  );
-}
-
-export function NumberField({ style, ...props }: TextFieldProps) {
-  return (
-    <TextField
-      inputMode="numeric"
-      selectTextOnFocus
-      autoCorrect={false}
-      style={[styles.number, style]}
       {...props}
     />
   );

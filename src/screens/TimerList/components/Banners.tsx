@@ -13,9 +13,15 @@ import { Banner } from './Banner';
 import { styles } from './Banner.styles';
 
 const PERMISSION_TEXTS = {
+  undetermined: null,
+  granted: null,
   denied: {
     title: 'Background alerts are off',
     message: 'Timers still run. Tap to allow notifications.',
+  },
+  channelBlocked: {
+    title: 'Some background alerts are off',
+    message: 'Tap to turn on everything under Timer alerts.',
   },
   inexact: {
     title: 'Exact alarms are off',
@@ -30,6 +36,7 @@ export function Banners() {
   const permission = useStoreSelector(state => state.runtime.permission);
   const truncatedAt = useStoreSelector(state => state.runtime.planTruncatedAt);
   const damageNotice = useStoreSelector(state => state.storage.damageNotice);
+  const permissionTexts = PERMISSION_TEXTS[permission ?? 'undetermined'];
 
   return (
     <>
@@ -42,9 +49,9 @@ export function Banners() {
           onPress={() => dispatch(dismissDamageNotice())}
         />
       )}
-      {(permission === 'denied' || permission === 'inexact') && (
+      {permissionTexts !== null && (
         <Banner
-          {...PERMISSION_TEXTS[permission]}
+          {...permissionTexts}
           icon={BellOff}
           actionIcon={ChevronRight}
           onPress={() => dispatch(openSystemSettings())}

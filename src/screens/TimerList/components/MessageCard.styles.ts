@@ -8,5 +8,11 @@ export const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: 32,
   },
-  action: { alignSelf: 'center', minWidth: 160, marginTop: spacing.sm },
+  // A button grows along its parent's main axis, which must be horizontal.
+  action: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    minWidth: 160,
+    marginTop: spacing.sm,
+  },
 });

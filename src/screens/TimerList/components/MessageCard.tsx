@@ -13,7 +13,7 @@ interface MessageCardProps {
   children: ReactNode;
 }
 
-/** Takes the list's place when there are no cards to show. */
+/** Replaces the list when there are no cards to show. */
 export function MessageCard({
   illustration,
   title,

@@ -27,7 +27,7 @@ interface TimerMenuProps {
 
 export function TimerMenu({ timer, onEdit, onClose }: TimerMenuProps) {
   const dispatch = useStoreDispatch();
-  const runCommand = useTimerCommand(timer.id);
+  const sendCommand = useTimerCommand(timer.id);
   const today = useToday();
   const canDuplicate = useStoreSelector(state => canAddTimer(state.timers));
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
@@ -71,7 +71,7 @@ export function TimerMenu({ timer, onEdit, onClose }: TimerMenuProps) {
             <SheetRow
               key={command.type}
               {...control}
-              onPress={closeAndRun(() => runCommand(command))}
+              onPress={closeAndRun(() => sendCommand(command))}
             />
           ))}
           <SheetRow

@@ -11,7 +11,7 @@ import { styles } from './TimerCard.styles';
 import { useStateChangeFade } from './useStateChangeFade';
 
 export function CardControls({ timer }: { timer: Timer }) {
-  const runCommand = useTimerCommand(timer.id);
+  const sendCommand = useTimerCommand(timer.id);
   const extendSec = useStoreSelector(selectExtendSec);
   const { isNarrow } = useLayoutClass();
   const fadeStyle = useStateChangeFade(timer);
@@ -33,7 +33,7 @@ export function CardControls({ timer }: { timer: Timer }) {
               styles.button,
               index === 0 && timer.state !== 'idle' && styles.mainButton,
             ]}
-            onPress={() => runCommand(command)}
+            onPress={() => sendCommand(command)}
           />
         ),
       )}

@@ -14,8 +14,11 @@ interface ReadoutProps {
   progress: SharedValue<number>;
 }
 
+const RING_CIRCUMFERENCE = 180;
+
 /** About one step per pixel of the ring: a smaller move is not worth a redraw. */
-const RING_STEP_COUNT = PixelRatio.getPixelSizeForLayoutSize(180);
+const RING_STEP_COUNT =
+  PixelRatio.getPixelSizeForLayoutSize(RING_CIRCUMFERENCE);
 
 /** The only component of a card that renders on a tick. */
 export function Readout({ timer, progress }: ReadoutProps) {

@@ -23,7 +23,10 @@ const theme = {
   colors: { ...DarkTheme.colors, background: colors.background },
 };
 
-export function MainStack({ screenOptions, screenLayout }: StackOverrides) {
+export function ScreenNavigator({
+  screenOptions,
+  screenLayout,
+}: StackOverrides) {
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
     <NavigationContainer theme={theme}>
@@ -32,7 +35,12 @@ export function MainStack({ screenOptions, screenLayout }: StackOverrides) {
         screenLayout={screenLayout}
       >
         <Stack.Screen name="TimerList" component={TimerList} />
-        <Stack.Screen name="TimerEditor" component={TimerEditor} />
+        <Stack.Screen
+          name="TimerEditor"
+          component={TimerEditor}
+          // Going back discards the draft, so only an edge swipe does it.
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="Settings" component={Settings} />
       </Stack.Navigator>
     </NavigationContainer>
