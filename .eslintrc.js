@@ -6,6 +6,7 @@ const nativeModuleImports = {
   group: [
     '@notifee/*',
     '@react-native-async-storage/*',
+    '@sayem314/*',
     'react-native-haptic-feedback',
     'react-native-sound',
   ],

@@ -8,6 +8,7 @@ import { deviceHaptics } from './src/services/haptics/deviceHaptics';
 import { deviceLifecycle } from './src/services/lifecycle/deviceLifecycle';
 import { createDeviceSoundPlayer } from './src/services/sound/createDeviceSoundPlayer';
 import { deviceStorage } from './src/services/storage/deviceStorage';
+import { deviceWakeLock } from './src/services/wakeLock/deviceWakeLock';
 
 // Starting the store registers the background notification handler, so it must
 // happen at module level: a headless process never renders `App`.
@@ -16,6 +17,7 @@ const store = startStore({
   storage: deviceStorage,
   soundPlayer: createDeviceSoundPlayer(),
   haptics: deviceHaptics,
+  wakeLock: deviceWakeLock,
   lifecycle: deviceLifecycle,
 });
 

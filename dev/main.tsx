@@ -10,6 +10,7 @@ import { browserStorage } from './services/browserStorage';
 import { createBrowserHaptics } from './services/createBrowserHaptics';
 import { createBrowserScheduler } from './services/createBrowserScheduler';
 import { createBrowserSoundPlayer } from './services/createBrowserSoundPlayer';
+import { createBrowserWakeLock } from './services/createBrowserWakeLock';
 
 const query = new URLSearchParams(location.search);
 if (query.has('sample')) {
@@ -25,6 +26,7 @@ const store = startStore({
   storage: browserStorage,
   soundPlayer: createBrowserSoundPlayer(),
   haptics: createBrowserHaptics(),
+  wakeLock: createBrowserWakeLock(),
   // react-native-web derives AppState from the tab's visibility.
   lifecycle: deviceLifecycle,
 });

@@ -64,10 +64,15 @@ export function createBrowserScheduler(): AlertScheduler {
     if (trigger.weeklyTime) {
       armTrigger(trigger, getNextFireTime(trigger.weeklyTime));
     }
-    if (document.visibilityState === 'hidden') {
+    const isShown = document.visibilityState === 'hidden';
+    if (isShown) {
       displayNotification(trigger);
     }
-    listener?.({ type: 'delivered', notificationId: trigger.id });
+    listener?.({
+      type: 'delivered',
+      notificationId: trigger.id,
+      presentation: isShown ? 'shownInBackground' : 'hidden',
+    });
   }
 
   function cancelTrigger(id: string) {

@@ -25,24 +25,25 @@ export function listNewAlerts(
   previousTimers: Timer[],
   timers: Timer[],
 ): Alert[] {
-  return timers.flatMap(({ id, openAlertAt }): Alert[] =>
-    openAlertAt === null ||
-    openAlertAt === findTimer(previousTimers, id)?.openAlertAt
-      ? []
-      : [{ timerId: id, endedAt: openAlertAt, sound: 'ringing' }],
-  );
+  return timers.flatMap(({ id: timerId, openAlertAt: endedAt }): Alert[] => {
+    const previous = findTimer(previousTimers, timerId);
+    if (endedAt === null || endedAt === previous?.openAlertAt) {
+      return [];
+    }
+    return [{ timerId, endedAt, sound: 'ringing' }];
+  });
 }
 
 /**
- * Lists the alerts that opened outside the foreground. `previousTimers` and
- * `notices` are the state before their runs ended.
+ * Decides the overlay's sound for `alerts` that opened in the background.
+ * `previousTimers` and `notices` are the state before their runs ended.
  */
-export function listUnshownAlerts(
+export function listBackgroundAlerts(
+  alerts: Alert[],
   previousTimers: Timer[],
   notices: AutoStartNotice[],
-  timers: Timer[],
 ): UnshownAlert[] {
-  return listNewAlerts(previousTimers, timers).map(({ timerId, endedAt }) => {
+  return alerts.map(({ timerId, endedAt }) => {
     const previous = findTimer(previousTimers, timerId);
     const wasScheduled =
       previous !== undefined && wasEndScheduled(previous, notices, endedAt);
@@ -79,7 +80,7 @@ export function listAlertsOnForeground(timers: Timer[], now: number): Alert[] {
 }
 
 /** Lists the alerts whose notification is still pending or was blocked. */
-export function listUnannouncedAlerts(
+export function listUndeliveredAlerts(
   alerts: Alert[],
   pendingIds: string[],
   permission: AlertPermission,

@@ -17,10 +17,10 @@ function parseJson(text: string): unknown {
   }
 }
 
-function parseRecords<Record>(
+function parseRecords<Item>(
   text: string | null,
-  schema: ZodType<Record>,
-): ParseResult<Record[]> {
+  schema: ZodType<Item>,
+): ParseResult<Item[]> {
   const records = parseJson(text ?? '[]');
   if (!Array.isArray(records)) {
     return { value: [], isDamaged: true };

@@ -36,5 +36,8 @@ export const selectOpenAlerts = createSelector(
       .sort((a, b) => a.endedAt - b.endedAt),
 );
 
+export const selectRingingAlert = (state: StoreState) =>
+  selectOpenAlerts(state).find(alert => alert.sound === 'ringing');
+
 export const selectHasOpenAlerts = (state: StoreState) =>
   selectOpenAlerts(state).length > 0;

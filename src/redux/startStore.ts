@@ -1,12 +1,14 @@
 import type { Services } from '../services/Services';
 import { startAlertPresenter } from './listeners/alertPresenter';
 import { applyNotificationEvent } from './listeners/applyNotificationEvent';
+import { startAutoLockGuard } from './listeners/autoLockGuard';
 import { startDeadlineWatcher } from './listeners/deadlineWatcher';
 import { startNotificationSync } from './listeners/notificationSync';
 import { startPermissionPrompt } from './listeners/permissionPrompt';
 import { startPersistence } from './listeners/persistence';
 import { startPlayback } from './listeners/playback';
 import { startTrayCleanup } from './listeners/trayCleanup';
+import { selectIsLoaded } from './selectors';
 import { requestLoad } from './slices/storageSlice';
 import { type Store, createStore } from './store';
 
@@ -24,10 +26,19 @@ export function startStore(services: Services): Store {
   startAlertPresenter(store, lifecycle);
   startDeadlineWatcher(store);
   startPlayback(store, services);
+  startAutoLockGuard(store, services.wakeLock);
+
+  function waitUntilLoaded() {
+    store.dispatch(requestLoad());
+    return persistence.waitUntilIdle();
+  }
 
   scheduler.subscribe(async event => {
-    store.dispatch(requestLoad());
-    await persistence.waitUntilIdle();
+    await waitUntilLoaded();
+    if (!selectIsLoaded(store.getState())) {
+      // The event is lost without the state, so a failed read is retried once.
+      await waitUntilLoaded();
+    }
     applyNotificationEvent(store, event);
     if (event.type === 'delivered') {
       notificationSync.reportDelivery(event.notificationId);

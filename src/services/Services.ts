@@ -3,6 +3,7 @@ import type { Haptics } from './haptics/Haptics';
 import type { AppLifecycle } from './lifecycle/AppLifecycle';
 import type { SoundPlayer } from './sound/SoundPlayer';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
+import type { ScreenWakeLock } from './wakeLock/ScreenWakeLock';
 
 /** The device features that an entry point injects into the app. */
 export interface Services {
@@ -10,5 +11,6 @@ export interface Services {
   storage: KeyValueStorage;
   soundPlayer: SoundPlayer;
   haptics: Haptics;
+  wakeLock: ScreenWakeLock;
   lifecycle: AppLifecycle;
 }

@@ -3,6 +3,7 @@ import { startStore } from '../../src/redux/startStore';
 import { FakeHaptics } from './FakeHaptics';
 import { FakeScheduler } from './FakeScheduler';
 import { FakeSoundPlayer } from './FakeSoundPlayer';
+import { FakeWakeLock } from './FakeWakeLock';
 import { InMemoryStorage } from './InMemoryStorage';
 import { PLATFORMS } from './platforms';
 
@@ -13,6 +14,7 @@ export class FakeDevice {
   storage = new InMemoryStorage();
   soundPlayer = new FakeSoundPlayer();
   haptics = new FakeHaptics();
+  wakeLock = new FakeWakeLock();
   /** Every notification that reached the user outside the foreground. */
   deliveries = [];
   /** Null while the app's process is dead. */
@@ -43,6 +45,7 @@ export class FakeDevice {
       storage: this.storage,
       soundPlayer: this.soundPlayer,
       haptics: this.haptics,
+      wakeLock: this.wakeLock,
       lifecycle: {
         isForeground: () => this.isForeground,
         subscribe: listener => {
@@ -139,7 +142,14 @@ export class FakeDevice {
       scheduler.displayed.set(delivery.id, delivery);
     }
     if (isForeground || platform.runsCodeInBackground) {
-      await this.emitEvent({ type: 'delivered', notificationId: delivery.id });
+      const inForeground = platform.hidesInForeground
+        ? 'hidden'
+        : 'shownInForeground';
+      await this.emitEvent({
+        type: 'delivered',
+        notificationId: delivery.id,
+        presentation: isForeground ? inForeground : 'shownInBackground',
+      });
     }
   }
 

@@ -11,13 +11,13 @@ function subscribeListener(platform) {
 }
 
 describe.each([
-  ['android', 'emitForegroundEvent'],
-  ['android', 'emitBackgroundEvent'],
-  ['ios', 'emitForegroundEvent'],
-  ['ios', 'emitBackgroundEvent'],
-])('%s, %s', (platform, emitMethod) => {
+  ['android', 'emitForegroundEvent', 'shownInForeground'],
+  ['android', 'emitBackgroundEvent', 'shownInBackground'],
+  ['ios', 'emitForegroundEvent', 'hidden'],
+  ['ios', 'emitBackgroundEvent', 'hidden'],
+])('%s, %s', (platform, emitMethod, presentation) => {
   test.each([
-    ['DELIVERED', undefined, { type: 'delivered' }],
+    ['DELIVERED', undefined, { type: 'delivered', presentation }],
     ['PRESS', 'default', { type: 'opened' }],
     ['ACTION_PRESS', 'stop', { type: 'action', command: STOP_ALERT }],
     ['ACTION_PRESS', 'extend-300', { type: 'action', command: EXTEND_5_MIN }],

@@ -213,6 +213,16 @@ describe.each(['ios', 'android'])('end notifications on %s', platform => {
       expect(app.getState().timers).toBe(expectedTimers);
     });
 
+    test('is applied even if the first read of the state fails', async () => {
+      const { app, notificationId } = await deliverNotification();
+      jest
+        .spyOn(app.storage, 'getItem')
+        .mockRejectedValueOnce(new Error('Simulated read failure'));
+      await app.pressAction(notificationId, COMPLETE);
+      takeLoggedErrors();
+      expect(app.storage.readJson('timers')[0].state).toBe('completed');
+    });
+
     test('opens the app at its timer', async () => {
       const { app, notificationId } = await deliverNotification();
       await app.pressNotification(notificationId);
@@ -235,6 +245,21 @@ test('a launch after an Android force-stop sets the alarms again', async () => {
     timers: [buildRunningTimer()],
   });
   app.forceStop();
+  await app.openApp();
+  expect(app.scheduler.listArmed()).toMatchObject([{ title: 'Pasta' }]);
+});
+
+test('setting the alarms again is repeated if it failed', async () => {
+  const app = await launchApp({
+    platform: 'android',
+    timers: [buildRunningTimer()],
+  });
+  app.forceStop();
+  app.scheduler.shouldFail = () => true;
+  await app.openApp();
+  takeLoggedErrors();
+  app.scheduler.shouldFail = () => false;
+  await app.sendToBackground();
   await app.openApp();
   expect(app.scheduler.listArmed()).toMatchObject([{ title: 'Pasta' }]);
 });

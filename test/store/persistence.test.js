@@ -61,7 +61,9 @@ describe('saving', () => {
     app.storage.failingWriteCount = Infinity;
     await app.addTimer();
     expect(app.storage.writes).toHaveLength(2);
-    expect(takeLoggedErrors()).toEqual([expect.stringMatching(/Saving/)]);
+    expect(takeLoggedErrors()).toEqual([
+      expect.stringMatching(/Persistence failed/),
+    ]);
   });
 
   test('after a failed retry, a change to another key writes both', async () => {
@@ -118,8 +120,18 @@ describe('after a failed read', () => {
     const app = await relaunchWithFailingRead();
     await app.sendToBackground();
     await app.openApp();
+    takeLoggedErrors();
     expect(app.storage.writes).toEqual([]);
     expect(app.scheduler.calls).toEqual([]);
+  });
+
+  test('returning to the app reads again', async () => {
+    const app = await relaunchWithFailingRead();
+    await app.sendToBackground();
+    takeLoggedErrors();
+    app.storage.isReadFailing = false;
+    await app.openApp();
+    expect(app.getTimer('Pasta').state).toBe('running');
   });
 
   test('another attempt loads the timers', async () => {

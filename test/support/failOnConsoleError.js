@@ -7,6 +7,8 @@ export function takeLoggedErrors() {
 }
 
 beforeEach(() => {
+  // Warnings report failures that are retried.
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
   jest
     .spyOn(console, 'error')
     .mockImplementation((...parts) => loggedErrors.push(parts.join(' ')));

@@ -1,7 +1,7 @@
 import {
   listAlertsOnForeground,
   listNewAlerts,
-  listUnshownAlerts,
+  listBackgroundAlerts,
 } from '../../domain/alerts';
 import type { AppLifecycle } from '../../services/lifecycle/AppLifecycle';
 import { selectIsForeground, selectIsLoaded, selectTimers } from '../selectors';
@@ -11,8 +11,9 @@ import {
   enterForeground,
 } from '../sharedActions';
 import { presentAlerts } from '../slices/alertsSlice';
+import { requestLoad } from '../slices/storageSlice';
 import { recordUnshownAlerts } from '../slices/timersSlice';
-import type { Store } from '../store';
+import type { Store, StoreState } from '../store';
 import { observeState } from './observeState';
 
 /** Tracks the foreground, and puts ended runs on the overlay while it lasts. */
@@ -41,21 +42,35 @@ export function startAlertPresenter(
     }
   }
 
-  // Timers are observed first, so the restored ones are seen before the catch-up.
-  observeState(store, [selectTimers], ({ timers }, previousState) => {
+  function handleEndedRuns({ timers }: StoreState, previousState: StoreState) {
     const { timers: previousTimers, notices } = previousState;
     const alerts = listNewAlerts(previousTimers, timers);
-    if (alerts.length === 0 || !selectIsLoaded(previousState)) {
+    if (alerts.length === 0) {
       return;
     }
     store.dispatch(
       selectIsForeground(previousState)
         ? presentAlerts(alerts)
         : recordUnshownAlerts(
-            listUnshownAlerts(previousTimers, notices, timers),
+            listBackgroundAlerts(alerts, previousTimers, notices),
           ),
     );
+  }
+
+  observeState(
+    store,
+    [selectTimers, selectIsLoaded],
+    (state, previousState) => {
+      if (selectIsLoaded(previousState)) {
+        handleEndedRuns(state, previousState);
+      } else {
+        updateForeground();
+      }
+    },
+  );
+  lifecycle.subscribe(() => {
+    // A read that failed in the background is retried when the app is opened.
+    store.dispatch(requestLoad());
+    updateForeground();
   });
-  observeState(store, [selectIsLoaded], updateForeground);
-  lifecycle.subscribe(updateForeground);
 }

@@ -1,14 +1,40 @@
+import type { AlertCommand } from '../../domain/commands';
 import {
   isOpenAlertId,
   parseNotificationId,
 } from '../../domain/notifications/notificationId';
+import type { Timer } from '../../domain/timer';
 import { findTimer } from '../../domain/timerList';
-import type { NotificationEvent } from '../../services/alerts/AlertScheduler';
+import type {
+  NotificationEvent,
+  Presentation,
+} from '../../services/alerts/AlertScheduler';
 import { advanceClock } from '../sharedActions';
 import { setAlertSound } from '../slices/alertsSlice';
 import { setScrollTarget } from '../slices/runtimeSlice';
-import { runCommand } from '../slices/timersSlice';
+import { recordUnshownAlerts, runCommand } from '../slices/timersSlice';
 import type { Store } from '../store';
+
+function applyAction(store: Store, timer: Timer, command: AlertCommand) {
+  store.dispatch(
+    runCommand({
+      timerIds: [timer.id],
+      // After an auto-start the button must not affect the new run.
+      command: timer.state === 'finished' ? command : { type: 'stopAlert' },
+    }),
+  );
+}
+
+/** The overlay rings for a notification that is hidden or will be withdrawn. */
+function applyDelivery(store: Store, timer: Timer, presentation: Presentation) {
+  if (presentation === 'hidden' && timer.unshownAlertSound !== null) {
+    store.dispatch(
+      recordUnshownAlerts([{ timerId: timer.id, sound: 'ringing' }]),
+    );
+  } else if (presentation !== 'shownInBackground') {
+    store.dispatch(setAlertSound({ timerIds: [timer.id], sound: 'ringing' }));
+  }
+}
 
 export function applyNotificationEvent(
   store: Store,
@@ -20,23 +46,12 @@ export function applyNotificationEvent(
   if (timer === undefined) {
     return;
   }
+  const isCurrent = isOpenAlertId(timer, event.notificationId);
   if (event.type === 'opened') {
     store.dispatch(setScrollTarget(timerId));
-    return;
-  }
-  if (!isOpenAlertId(timer, event.notificationId)) {
-    return;
-  }
-  const timerIds = [timerId];
-  if (event.type === 'action') {
-    // After an auto-start the button must not affect the new run.
-    const command =
-      timer.state === 'finished'
-        ? event.command
-        : { type: 'stopAlert' as const };
-    store.dispatch(runCommand({ timerIds, command }));
-  } else {
-    // A notification delivered in the foreground is hidden or withdrawn.
-    store.dispatch(setAlertSound({ timerIds, sound: 'ringing' }));
+  } else if (event.type === 'action' && isCurrent) {
+    applyAction(store, timer, event.command);
+  } else if (event.type === 'delivered' && isCurrent) {
+    applyDelivery(store, timer, event.presentation);
   }
 }

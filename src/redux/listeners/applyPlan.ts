@@ -23,6 +23,13 @@ interface ApplyOptions {
   rescheduleAll: boolean;
 }
 
+interface ApplyResult {
+  /** The planned notifications that are now pending. */
+  scheduled: PlannedNotification[];
+  /** False if a scheduling call failed, or permission is missing. */
+  isComplete: boolean;
+}
+
 /** Covers every input of a native trigger, including the zone and exactness. */
 function getFingerprint(
   notification: PlannedNotification,
@@ -54,15 +61,15 @@ function scheduleNotification(
 }
 
 /**
- * Makes the pending notifications equal `planned`, and resolves to those of
- * `planned` that are now scheduled. A failed call does not stop the others.
- * Calls are sequential, because concurrent ones race in Notifee's database.
+ * Makes the pending notifications equal `planned`. A failed call does not stop
+ * the others. Calls are sequential, because concurrent ones race in Notifee's
+ * database.
  */
 export async function applyPlan(
   scheduler: AlertScheduler,
   planned: PlannedNotification[],
   { permission, pending, protectedIds, rescheduleAll }: ApplyOptions,
-): Promise<PlannedNotification[]> {
+): Promise<ApplyResult> {
   const fingerprints = new Map(
     pending.map(item => [item.id, item.fingerprint]),
   );
@@ -81,9 +88,10 @@ export async function applyPlan(
     }
   }
   if (!canNotify(permission)) {
-    return [];
+    return { scheduled: [], isComplete: false };
   }
 
+  let isComplete = true;
   for (const notification of planned) {
     const { id } = notification;
     const fingerprint = getFingerprint(notification, permission);
@@ -100,7 +108,9 @@ export async function applyPlan(
       }
     } catch (error) {
       console.error(`Scheduling notification ${id} failed`, error);
+      isComplete = false;
     }
   }
-  return planned.filter(({ id }) => fingerprints.has(id));
+  const scheduled = planned.filter(({ id }) => fingerprints.has(id));
+  return { scheduled, isComplete };
 }

@@ -1,4 +1,4 @@
-import { listUnannouncedAlerts } from '../../domain/alerts';
+import { listUndeliveredAlerts } from '../../domain/alerts';
 import { parseNotificationId } from '../../domain/notifications/notificationId';
 import { canNotify } from '../../domain/notifications/permission';
 import { planNotifications } from '../../domain/notifications/plan';
@@ -41,6 +41,15 @@ export function startNotificationSync(
   // Recording a run's result changes the timers, but needs no further run.
   let isRecording = false;
 
+  function dispatchRecord(action: ReturnType<typeof recordScheduled>) {
+    isRecording = true;
+    try {
+      store.dispatch(action);
+    } finally {
+      isRecording = false;
+    }
+  }
+
   async function updatePending() {
     const deliveredIds = reportedIds.splice(0);
     const permission = await scheduler.getPermission();
@@ -51,7 +60,7 @@ export function startNotificationSync(
     const now = Date.now();
     store.dispatch(advanceClock({ now }));
     const { timers, settings, alerts, runtime } = store.getState();
-    const timerIds = listUnannouncedAlerts(alerts, pendingIds, permission).map(
+    const timerIds = listUndeliveredAlerts(alerts, pendingIds, permission).map(
       alert => alert.timerId,
     );
     store.dispatch(setAlertSound({ timerIds, sound: 'ringing' }));
@@ -72,24 +81,25 @@ export function startNotificationSync(
       { ...capabilities, maxPendingCount },
       now,
     );
-    const rescheduleAll =
-      !hasRescheduledAll && runtime.isForeground && canNotify(permission);
-    const scheduled = await applyPlan(scheduler, plan.notifications, {
-      permission,
-      pending,
-      rescheduleAll,
-      protectedIds,
-    });
-    hasRescheduledAll ||= rescheduleAll;
-    isRecording = true;
-    store.dispatch(
+    const rescheduleAll = !hasRescheduledAll && runtime.isForeground;
+    const { scheduled, isComplete } = await applyPlan(
+      scheduler,
+      plan.notifications,
+      {
+        permission,
+        pending,
+        rescheduleAll,
+        protectedIds,
+      },
+    );
+    hasRescheduledAll ||= rescheduleAll && isComplete;
+    dispatchRecord(
       recordScheduled({
         scheduledIds: scheduled.map(({ id }) => id),
         notices: listNotices(scheduled),
         truncatedAt: canNotify(permission) ? plan.truncatedAt : null,
       }),
     );
-    isRecording = false;
   }
 
   const task = createSerialTask('Synchronizing notifications', async () => {

@@ -94,13 +94,14 @@ export function startPersistence(
   async function saveState() {
     try {
       await writeChangedEntries();
-    } catch {
+    } catch (error) {
+      console.warn('Saving the state failed, retrying', error);
       store.dispatch(reportWriteFailure());
       await writeChangedEntries();
     }
   }
 
-  const task = createSerialTask('Saving the state', async () => {
+  const task = createSerialTask('Persistence', async () => {
     const { status } = store.getState().storage;
     if (status === 'loading') {
       await loadState();

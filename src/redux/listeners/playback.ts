@@ -2,34 +2,26 @@ import { ALERT_WINDOW_MS } from '../../domain/alerts';
 import { getTone } from '../../domain/tones';
 import { SECOND_MS } from '../../domain/wallTime';
 import type { Services } from '../../services/Services';
-import { selectOpenAlerts } from '../selectors';
+import { selectRingingAlert, selectSettings } from '../selectors';
 import { setAlertSound } from '../slices/alertsSlice';
 import { setPreviewTone } from '../slices/runtimeSlice';
 import type { Store, StoreState } from '../store';
 import { observeState } from './observeState';
-
-const selectRingingAlert = (state: StoreState) =>
-  selectOpenAlerts(state).find(alert => alert.sound === 'ringing');
-
-const selectRingingSince = (state: StoreState) =>
-  selectRingingAlert(state)?.endedAt;
-
-const selectRingingToneId = (state: StoreState) =>
-  selectRingingAlert(state)?.timer.toneId;
-
-const selectPreviewToneId = (state: StoreState) => state.runtime.previewToneId;
-
-const selectIsVibrating = (state: StoreState) =>
-  state.settings.vibrate && selectRingingAlert(state) !== undefined;
 
 /** Keeps sound and vibration in line with the ringing alert or the preview. */
 export function startPlayback(
   store: Store,
   { soundPlayer, haptics }: Services,
 ): void {
+  let currentSound: { toneId: string | null; loop: boolean } = {
+    toneId: null,
+    loop: false,
+  };
+  let isVibrating = false;
   let expiryTimeout: ReturnType<typeof setTimeout> | undefined;
 
-  // Alerts from the same second expire together, or each would get a brief turn.
+  // Alerts from the same second expire together, or each tone would play for a
+  // few milliseconds.
   function silenceAlerts(endedAt: number) {
     const timerIds = store
       .getState()
@@ -38,45 +30,50 @@ export function startPlayback(
     store.dispatch(setAlertSound({ timerIds, sound: 'silent' }));
   }
 
-  function scheduleExpiry(state: StoreState) {
-    clearTimeout(expiryTimeout);
-    const endedAt = selectRingingSince(state);
-    if (endedAt === undefined) {
+  function setSound(toneId: string | null, { loop }: { loop: boolean }) {
+    if (toneId === currentSound.toneId && loop === currentSound.loop) {
       return;
     }
-    const remainingMs = ALERT_WINDOW_MS - Math.max(0, Date.now() - endedAt);
-    if (remainingMs > 0) {
-      expiryTimeout = setTimeout(() => silenceAlerts(endedAt), remainingMs);
-    } else {
-      silenceAlerts(endedAt);
-    }
-  }
-
-  function updateSound(state: StoreState) {
-    const ringingToneId = selectRingingToneId(state);
-    const previewToneId = selectPreviewToneId(state);
-    if (ringingToneId !== undefined) {
-      soundPlayer.play(getTone(ringingToneId), { loop: true });
-    } else if (previewToneId !== null) {
-      soundPlayer.play(getTone(previewToneId), {
-        loop: false,
-        onEnd: () => store.dispatch(setPreviewTone(null)),
-      });
-    } else {
+    currentSound = { toneId, loop };
+    if (toneId === null) {
       soundPlayer.stop();
+    } else {
+      const onEnd = () => store.dispatch(setPreviewTone(null));
+      soundPlayer.play(getTone(toneId), { loop, onEnd });
     }
   }
 
-  function updateVibration(state: StoreState) {
-    if (selectIsVibrating(state)) {
+  function setVibration(shouldVibrate: boolean) {
+    if (shouldVibrate && !isVibrating) {
       haptics.startVibration();
-    } else {
+    } else if (!shouldVibrate && isVibrating) {
       haptics.stopVibration();
     }
+    isVibrating = shouldVibrate;
   }
 
-  // Expiry is observed first, so an alert that is already too old never sounds.
-  observeState(store, [selectRingingSince], scheduleExpiry);
-  observeState(store, [selectRingingToneId, selectPreviewToneId], updateSound);
-  observeState(store, [selectIsVibrating], updateVibration);
+  function updatePlayback(state: StoreState) {
+    clearTimeout(expiryTimeout);
+    const alert = selectRingingAlert(state);
+    if (alert === undefined) {
+      setSound(state.runtime.previewToneId, { loop: false });
+      setVibration(false);
+      return;
+    }
+    const { endedAt, timer } = alert;
+    const remainingMs = ALERT_WINDOW_MS - Math.max(0, Date.now() - endedAt);
+    if (remainingMs <= 0) {
+      silenceAlerts(endedAt);
+      return;
+    }
+    expiryTimeout = setTimeout(() => silenceAlerts(endedAt), remainingMs);
+    setSound(timer.toneId, { loop: true });
+    setVibration(state.settings.vibrate);
+  }
+
+  observeState(
+    store,
+    [selectRingingAlert, selectSettings, state => state.runtime.previewToneId],
+    updatePlayback,
+  );
 }

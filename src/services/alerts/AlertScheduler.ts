@@ -20,8 +20,12 @@ export interface PendingNotification {
   fingerprint: string;
 }
 
+/** How the system presented a notification. The event can arrive seconds later. */
+export type Presentation = 'hidden' | 'shownInForeground' | 'shownInBackground';
+
 export type NotificationEvent =
-  | { type: 'delivered' | 'opened'; notificationId: string }
+  | { type: 'delivered'; notificationId: string; presentation: Presentation }
+  | { type: 'opened'; notificationId: string }
   | { type: 'action'; notificationId: string; command: AlertCommand };
 
 /** The process stays alive until the returned promise settles. */

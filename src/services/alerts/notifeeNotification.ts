@@ -40,7 +40,8 @@ function getAndroidAlertOptions(
   return {
     channelId: getAlertChannelId(toneId, vibrate),
     category: AndroidCategory.ALARM,
-    lightUpScreen: true,
+    // Notifee never releases the wake locks that this option acquires.
+    lightUpScreen: false,
     actions: listActions(extendSec).map(({ id, title }) => ({
       title,
       pressAction: { id },

@@ -1,0 +1,11 @@
+export class FakeWakeLock {
+  isAcquired = false;
+
+  acquire() {
+    this.isAcquired = true;
+  }
+
+  release() {
+    this.isAcquired = false;
+  }
+}
