@@ -8,6 +8,7 @@ import { deviceHaptics } from './src/services/haptics/deviceHaptics';
 import { deviceLifecycle } from './src/services/lifecycle/deviceLifecycle';
 import { createDeviceSoundPlayer } from './src/services/sound/createDeviceSoundPlayer';
 import { deviceStorage } from './src/services/storage/deviceStorage';
+import { createDeviceTapDetector } from './src/services/taps/createDeviceTapDetector';
 import { deviceWakeLock } from './src/services/wakeLock/deviceWakeLock';
 
 // Starting the store registers the background notification handler, so it must
@@ -17,6 +18,7 @@ const store = startStore({
   storage: deviceStorage,
   soundPlayer: createDeviceSoundPlayer(),
   haptics: deviceHaptics,
+  tapDetector: createDeviceTapDetector(),
   wakeLock: deviceWakeLock,
   lifecycle: deviceLifecycle,
 });

@@ -4,9 +4,10 @@ import { startStore } from '../src/redux/startStore';
 import { deviceLifecycle } from '../src/services/lifecycle/deviceLifecycle';
 import { browserStackOverrides } from './browserStack';
 import { emulateFontScale } from './emulateFontScale';
-import { enableSpaceKeyToggles } from './enableSpaceKeyToggles';
+import { emulatePhoneInput } from './emulatePhoneInput';
 import { storeSampleTimers } from './sampleTimers';
 import { browserStorage } from './services/browserStorage';
+import { browserTapDetector } from './services/browserTapDetector';
 import { createBrowserHaptics } from './services/createBrowserHaptics';
 import { createBrowserScheduler } from './services/createBrowserScheduler';
 import { createBrowserSoundPlayer } from './services/createBrowserSoundPlayer';
@@ -19,13 +20,14 @@ if (query.has('sample')) {
 if (query.has('fontScale')) {
   emulateFontScale(Number(query.get('fontScale')));
 }
-enableSpaceKeyToggles();
+emulatePhoneInput();
 
 const store = startStore({
   scheduler: createBrowserScheduler(),
   storage: browserStorage,
   soundPlayer: createBrowserSoundPlayer(),
   haptics: createBrowserHaptics(),
+  tapDetector: browserTapDetector,
   wakeLock: createBrowserWakeLock(),
   // react-native-web derives AppState from the tab's visibility.
   lifecycle: deviceLifecycle,

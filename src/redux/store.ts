@@ -37,4 +37,9 @@ export function createStore(services: Services) {
 
 export type StoreState = ReturnType<typeof rootReducer>;
 export type Store = ReturnType<typeof createStore>;
-export type Thunk = ThunkAction<void, StoreState, Services, UnknownAction>;
+export type Thunk<Result = void> = ThunkAction<
+  Result,
+  StoreState,
+  Services,
+  UnknownAction
+>;

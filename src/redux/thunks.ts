@@ -1,4 +1,10 @@
+import type { GestureResponderEvent } from 'react-native';
 import type { Thunk } from './store';
+
+export function detectDoubleTap(event: GestureResponderEvent): Thunk<boolean> {
+  return (_dispatch, _getState, { tapDetector }) =>
+    tapDetector.isDoubleTap(event);
+}
 
 export function playTapHaptic(): Thunk {
   return (_dispatch, getState, { haptics }) => {

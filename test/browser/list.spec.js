@@ -101,7 +101,7 @@ test('an end on an earlier day shows on the card alone', async ({ app }) => {
   await expect(app.alertCards).toHaveCount(0);
 });
 
-for (const width of [320, 360, 390]) {
+for (const width of [320, 360, 375, 390]) {
   test(`a card keeps its size and main button in every state at ${width} pt`, async ({
     app,
     page,

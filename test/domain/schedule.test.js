@@ -135,6 +135,20 @@ describe('skipping', () => {
     expectNextStart(skipped, '2027-01-18 09:00');
   });
 
+  test('a skip survives adding another day', () => {
+    const edited = editTimer(skipped, { repeatDays: [1, 2] }, NOW);
+    expectNextStart(edited, '2027-01-12 09:00');
+  });
+
+  test('a skip that has passed does not block a later time that day', () => {
+    const edited = editTimer(
+      skipped,
+      { autoStartTime: '14:00' },
+      parseTime('2027-01-11 11:00'),
+    );
+    expectNextStart(edited, '2027-01-11 14:00');
+  });
+
   test('a second skip changes nothing', () => {
     expect(applyCommand(skipped, SKIP, NOW)).toBe(skipped);
   });

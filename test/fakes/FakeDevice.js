@@ -1,5 +1,6 @@
 import { setImmediate } from 'timers';
 import { startStore } from '../../src/redux/startStore';
+import { createDeviceTapDetector } from '../../src/services/taps/createDeviceTapDetector';
 import { FakeHaptics } from './FakeHaptics';
 import { FakeScheduler } from './FakeScheduler';
 import { FakeSoundPlayer } from './FakeSoundPlayer';
@@ -45,6 +46,7 @@ export class FakeDevice {
       storage: this.storage,
       soundPlayer: this.soundPlayer,
       haptics: this.haptics,
+      tapDetector: createDeviceTapDetector(),
       wakeLock: this.wakeLock,
       lifecycle: {
         isForeground: () => this.isForeground,

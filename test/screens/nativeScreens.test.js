@@ -3,7 +3,7 @@ import { AccessibilityInfo, BackHandler, Keyboard, Modal } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { updateSettings } from '../../src/redux/slices/settingsSlice';
 import { MINUTE, buildRunningTimer, buildTimer } from '../support/fixtures';
-import { getButton, pressButton, renderApp } from './renderApp';
+import { getButton, pressButton, pressElement, renderApp } from './renderApp';
 
 test.each([
   [true, 1],
@@ -70,7 +70,7 @@ describe('the editor', () => {
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     const app = await renderApp({ timers: [buildTimer()] });
     const [, handleBack] = addListener.mock.lastCall;
-    fireEvent.press(screen.getByText('Pasta'));
+    pressElement(screen.getByText('Pasta'));
     fireEvent.changeText(screen.getByLabelText('Name'), 'Rice');
     await act(async () => handleBack());
     expect(screen.queryByText('Edit timer')).toBeNull();
@@ -83,8 +83,8 @@ describe('the editor', () => {
     fireEvent.changeText(screen.getByLabelText('Name'), 'Rice');
     await pressButton('10 min');
     await act(async () => {
-      fireEvent.press(getButton('Save'));
-      fireEvent.press(getButton('Save'));
+      pressElement(getButton('Save'));
+      pressElement(getButton('Save'));
     });
     expect(app.getState().timers).toHaveLength(1);
   });

@@ -19,6 +19,10 @@ export function getButton(name) {
   return screen.getByRole('button', { name });
 }
 
-export function pressButton(name) {
-  return act(async () => fireEvent.press(getButton(name)));
+export function pressElement(element, nativeEvent = {}) {
+  fireEvent.press(element, { nativeEvent });
+}
+
+export function pressButton(name, nativeEvent) {
+  return act(async () => pressElement(getButton(name), nativeEvent));
 }

@@ -28,7 +28,7 @@ const MAX_SHORT_NOTE_LENGTH = 80;
 function AlertCardView({ timer, endedAt, isProminent }: AlertCardProps) {
   const sendCommand = useTimerCommand(timer.id);
   const extendSec = useStoreSelector(selectExtendSec);
-  const { isLargeText } = useLayoutClass();
+  const { isShort } = useLayoutClass();
   const textStyle = isProminent && sharedStyles.centeredText;
   const buttonProps = { subject: timer.name, style: styles.button };
   const isNoteLong =
@@ -48,7 +48,7 @@ function AlertCardView({ timer, endedAt, isProminent }: AlertCardProps) {
         isProminent && styles.prominentCard,
       ]}
     >
-      {isProminent && !isLargeText && (
+      {isProminent && !isShort && (
         <StaticRing
           size={104}
           fraction={1}

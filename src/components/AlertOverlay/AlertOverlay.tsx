@@ -55,7 +55,7 @@ function AlertStack({ alerts }: { alerts: OpenAlert[] }) {
             color={colors.secondaryText}
             style={styles.title}
           >
-            {TITLE}
+            {alerts.length > 1 ? `${TITLE} · ${alerts.length} timers` : TITLE}
           </AppText>
           <ScrollView style={styles.list} contentContainerStyle={styles.cards}>
             {alerts.map(({ timer, endedAt }, index) => (

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { colors } from '../../constants/colors';
+import { sharedStyles } from '../../constants/sharedStyles';
 import { AppText } from '../AppText/AppText';
 import { type ButtonVariant, styles, variantStyles } from './Button.styles';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -30,7 +31,11 @@ export function Button({
       {...props}
     >
       {Icon && <Icon aria-hidden size={16} color={color} />}
-      <AppText variant={isCompact ? 'smallLabel' : 'label'} color={color}>
+      <AppText
+        variant={isCompact ? 'smallLabel' : 'label'}
+        color={color}
+        style={sharedStyles.centeredText}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -1,11 +1,13 @@
+import { useId } from 'react';
 import {
+  type GestureResponderEvent,
   Pressable,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { useStoreDispatch } from '../../hooks/useStore';
-import { playTapHaptic } from '../../redux/thunks';
+import { detectDoubleTap, playTapHaptic } from '../../redux/thunks';
 import { styles } from './Button.styles';
 
 export interface TouchableProps extends PressableProps {
@@ -14,7 +16,13 @@ export interface TouchableProps extends PressableProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: minimum size, pressed state and haptic tap. */
+let lastPressedControlKey: string | null = null;
+
+/**
+ * The base of every control: minimum size, pressed state and haptic tap. It
+ * ignores the second half of a double tap that began on a different control,
+ * such as one that the first tap replaced, or one on a layer that it closed.
+ */
 export function Touchable({
   onPress,
   onLongPress,
@@ -22,16 +30,26 @@ export function Touchable({
   ...props
 }: TouchableProps) {
   const dispatch = useStoreDispatch();
-  const addHaptic = (handler: () => void) => () => {
+  const controlKey = `${useId()} ${props['aria-label']}`;
+
+  function activateControl(handler: () => void) {
+    lastPressedControlKey = controlKey;
     dispatch(playTapHaptic());
     handler();
-  };
+  }
+
+  function handlePress(event: GestureResponderEvent) {
+    const isDoubleTap = dispatch(detectDoubleTap(event));
+    if (!isDoubleTap || controlKey === lastPressedControlKey) {
+      activateControl(onPress);
+    }
+  }
 
   return (
     <Pressable
       role="button"
-      onPress={addHaptic(onPress)}
-      onLongPress={onLongPress && addHaptic(onLongPress)}
+      onPress={handlePress}
+      onLongPress={onLongPress && (() => activateControl(onLongPress))}
       style={({ pressed }) => [
         styles.touchable,
         style,

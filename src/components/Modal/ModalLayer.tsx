@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStoreSelector } from '../../hooks/useStore';
 import { selectHasOpenAlerts } from '../../redux/selectors';
+import { Touchable } from '../Button/Touchable';
 import { styles } from './Modal.styles';
 import { ModalWindow, type ModalWindowProps } from './ModalWindow';
 
@@ -31,7 +32,8 @@ export function ModalLayer({ label, onClose, children }: ModalWindowProps) {
         style={styles.backdrop}
         onAccessibilityEscape={onClose}
       >
-        <Pressable
+        <Touchable
+          role="none"
           aria-hidden
           accessible={false}
           tabIndex={-1}

@@ -1,13 +1,17 @@
 import { changeTimer } from '../advance';
+import { getSkippedStart } from '../schedule';
 import type { Timer } from '../timer';
 import { getIdleState } from '../transitions';
 import { type TimerFields, getChangedFields } from './timerFields';
 
-function getInitialScheduleState(now: number) {
+function getInitialScheduleState(
+  now: number,
+  skippedDate: string | null = null,
+) {
   return {
     scheduleHandledUntil: now,
     lastAutoStartDate: null,
-    skippedDate: null,
+    skippedDate,
   };
 }
 
@@ -30,7 +34,8 @@ export function createTimer(
 
 /**
  * Applies `fields` to the timer as it is at `now`. A new duration resets it, and
- * a new schedule counts from `now`; other changes leave the run alone.
+ * a new schedule counts from `now`, keeping a skipped date that is still ahead.
+ * Other changes leave the run alone.
  */
 export function editTimer(
   timer: Timer,
@@ -45,7 +50,8 @@ export function editTimer(
     return {
       ...edited,
       ...('durationSec' in changes && getIdleState(edited.durationSec)),
-      ...(hasNewSchedule && getInitialScheduleState(now)),
+      ...(hasNewSchedule &&
+        getInitialScheduleState(now, getSkippedStart(current)?.date)),
     };
   });
 }

@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
   durationUnit: { flex: 1, gap: spacing.xs },
   chipRow: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   presetInTwoRows: { minWidth: '30%' },
-  // Seven 44 pt targets need part of the card's padding on a 360 pt screen.
+  // Seven 44 pt targets need part of the card's padding on a 375 pt screen.
   dayRow: {
     flexDirection: 'row',
     justifyContent: 'space-evenly',

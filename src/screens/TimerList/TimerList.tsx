@@ -19,7 +19,7 @@ export function TimerList({ navigation }: ScreenProps<'TimerList'>) {
   const status = useStoreSelector(state => state.storage.status);
   const timers = useStoreSelector(selectTimers);
   const today = useToday();
-  const { isNarrow } = useLayoutClass();
+  const { isNarrow, isLargeText } = useLayoutClass();
   const [menuTimerId, setMenuTimerId] = useState<string | null>(null);
   const menuTimer = findTimer(timers, menuTimerId);
 
@@ -47,7 +47,7 @@ export function TimerList({ navigation }: ScreenProps<'TimerList'>) {
   return (
     <Screen
       title="Timers"
-      subtitle={describeList(timers, today, isNarrow)}
+      subtitle={isLargeText ? undefined : describeList(timers, today, isNarrow)}
       headerButton={settingsButton}
     >
       {status === 'failed' && <LoadError />}

@@ -40,9 +40,9 @@ export function describeRun(timer: Timer, today: number): string | null {
   if (timer.endedAt !== null) {
     return `Ended ${formatMoment(timer.endedAt, today)}`;
   }
-  return timer.state === 'paused'
-    ? `of ${formatDuration(getTotalSec(timer))}`
-    : null;
+  return timer.state === 'idle'
+    ? null
+    : `of ${formatDuration(getTotalSec(timer))}`;
 }
 
 export function describeSchedule(timer: Timer, today: number): string | null {

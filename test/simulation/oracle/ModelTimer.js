@@ -133,6 +133,17 @@ export class ModelTimer {
     this.skippedDate = null;
   }
 
+  /** A skip outlives an edit only if its date still has a start ahead. */
+  dropUnscheduledSkip() {
+    let { occurrence } = this;
+    while (occurrence !== null && occurrence.date < (this.skippedDate ?? '')) {
+      occurrence = this.findOccurrenceAfter(occurrence.startAt);
+    }
+    if (occurrence?.date !== this.skippedDate) {
+      this.skippedDate = null;
+    }
+  }
+
   edit(changes, now) {
     const previous = this.fields;
     this.fields = { ...previous, ...changes };
@@ -145,7 +156,7 @@ export class ModelTimer {
     ) {
       this.occurrence = this.findOccurrenceAfter(now);
       this.lastAutoStartDate = null;
-      this.skippedDate = null;
+      this.dropUnscheduledSkip();
     }
   }
 }

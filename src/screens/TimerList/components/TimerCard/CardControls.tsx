@@ -15,28 +15,28 @@ export function CardControls({ timer }: { timer: Timer }) {
   const extendSec = useStoreSelector(selectExtendSec);
   const { isNarrow } = useLayoutClass();
   const fadeStyle = useStateChangeFade(timer);
+  const controls = listCardControls(timer, extendSec);
+  const primaryIndex = controls.findIndex(control => !control.disabled);
 
   return (
     <Animated.View
       style={[sharedStyles.wrappingRow, styles.controls, fadeStyle]}
     >
       {/* Index keys keep the screen reader's focus when Pause becomes Resume. */}
-      {listCardControls(timer, extendSec).map(
-        ({ command, ...control }, index) => (
-          <Button
-            key={index}
-            {...control}
-            subject={timer.name}
-            variant={index === 0 ? 'primary' : 'plain'}
-            isCompact={isNarrow}
-            style={[
-              styles.button,
-              index === 0 && timer.state !== 'idle' && styles.mainButton,
-            ]}
-            onPress={() => sendCommand(command)}
-          />
-        ),
-      )}
+      {controls.map(({ command, ...control }, index) => (
+        <Button
+          key={index}
+          {...control}
+          subject={timer.name}
+          variant={index === primaryIndex ? 'primary' : 'plain'}
+          isCompact={isNarrow}
+          style={[
+            styles.button,
+            index === 0 && timer.state !== 'idle' && styles.mainButton,
+          ]}
+          onPress={() => sendCommand(command)}
+        />
+      ))}
     </Animated.View>
   );
 }

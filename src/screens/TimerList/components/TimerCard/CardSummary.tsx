@@ -13,11 +13,15 @@ import { Readout } from './Readout';
 import { styles } from './TimerCard.styles';
 import { getStateAppearance } from './stateAppearance';
 
+/** At full size, such a word does not fit beside the state badge. */
+const LONG_WORD = /\S{13}/;
+
 export function CardSummary({ timer }: { timer: Timer }) {
   const today = useToday();
   const { isNarrow, isLargeText } = useLayoutClass();
   const progress = useSharedValue(getProgress(timer, Date.now()));
   const { label, color, icon } = getStateAppearance(timer);
+  const isNameCompact = !isNarrow && LONG_WORD.test(timer.name);
 
   const ring = (
     <ProgressRing
@@ -28,7 +32,10 @@ export function CardSummary({ timer }: { timer: Timer }) {
     />
   );
   const name = (
-    <AppText variant="subheading" style={sharedStyles.fill}>
+    <AppText
+      variant={isNameCompact ? 'label' : 'subheading'}
+      style={sharedStyles.fill}
+    >
       {timer.name}
     </AppText>
   );
