@@ -18,7 +18,7 @@ export function SaveFailureToast() {
       Toast.show({ text1: MESSAGE });
       AccessibilityInfo.announceForAccessibility(MESSAGE);
     }
-  }, [failureCount]);
+  }, [failureCount, initialCount]);
 
   return <ToastHost />;
 }
