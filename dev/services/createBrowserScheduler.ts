@@ -30,6 +30,8 @@ export function createBrowserScheduler(): AlertScheduler {
   const pending = new Map<string, BrowserTrigger & { timeout: number }>();
   const displayed = new Map<string, Notification>();
   const soundPlayer = createBrowserSoundPlayer();
+  // Reading `Notification.permission` is a blocking call to the browser process.
+  let permission = Notification.permission;
   let ringingId: string | null = null;
   let listener: NotificationListener | undefined;
 
@@ -81,7 +83,7 @@ export function createBrowserScheduler(): AlertScheduler {
   }
 
   function armTrigger(trigger: BrowserTrigger, fireAt: number): string | null {
-    if (Notification.permission !== 'granted') {
+    if (permission !== 'granted') {
       return null;
     }
     cancelTrigger(trigger.id);
@@ -100,7 +102,7 @@ export function createBrowserScheduler(): AlertScheduler {
   return {
     capabilities: IOS_CAPABILITIES,
     async getPermission() {
-      const { permission } = Notification;
+      permission = Notification.permission;
       return permission === 'default' ? 'undetermined' : permission;
     },
     async requestPermission() {

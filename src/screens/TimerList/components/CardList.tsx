@@ -23,6 +23,8 @@ const VIEWABILITY_CONFIG = {
   // Neither the readout nor the ring is within 5% of a card's edge.
   itemVisiblePercentThreshold: 5,
 };
+/** One screen of cards in the first layout pass, instead of two per pass. */
+const INITIAL_DRAW_CONFIG = { initialDrawBatchSize: 5 };
 const CONTENT_POSITION_CONFIG = { disabled: true };
 
 const getTimerId = (timer: Timer) => timer.id;
@@ -61,6 +63,7 @@ export function CardList({ timers, onEdit, onOpenMenu }: CardListProps) {
       maintainVisibleContentPosition={CONTENT_POSITION_CONFIG}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={handleViewableItemsChanged}
+      overrideProps={INITIAL_DRAW_CONFIG}
       onLoad={handleLoad}
     />
   );
