@@ -13,15 +13,22 @@ import { Readout } from './Readout';
 import { styles } from './TimerCard.styles';
 import { getStateAppearance } from './stateAppearance';
 
-/** At full size, such a word does not fit beside the state badge. */
-const LONG_WORD = /\S{13}/;
+const MAX_INLINE_NAME_LENGTH = 24;
+const MAX_INLINE_WORD_LENGTH = 12;
+
+function fitsBesideBadge(name: string): boolean {
+  return (
+    name.length <= MAX_INLINE_NAME_LENGTH &&
+    name.split(' ').every(word => word.length <= MAX_INLINE_WORD_LENGTH)
+  );
+}
 
 export function CardSummary({ timer }: { timer: Timer }) {
   const today = useToday();
   const { isNarrow, isLargeText } = useLayoutClass();
   const progress = useSharedValue(getProgress(timer, Date.now()));
   const { label, color, icon } = getStateAppearance(timer);
-  const isNameCompact = !isNarrow && LONG_WORD.test(timer.name);
+  const isStacked = isNarrow || !fitsBesideBadge(timer.name);
 
   const ring = (
     <ProgressRing
@@ -32,10 +39,7 @@ export function CardSummary({ timer }: { timer: Timer }) {
     />
   );
   const name = (
-    <AppText
-      variant={isNameCompact ? 'label' : 'subheading'}
-      style={sharedStyles.fill}
-    >
+    <AppText variant="subheading" style={sharedStyles.fill}>
       {timer.name}
     </AppText>
   );
@@ -55,14 +59,14 @@ export function CardSummary({ timer }: { timer: Timer }) {
       variant="caption"
       color={colors.secondaryText}
       isTabular
-      style={!isNarrow && styles.trailingDetail}
+      style={!isStacked && styles.trailingDetail}
     >
       {/* A blank line keeps the card's height equal in every state. */}
       {describeRun(timer, today) ?? ' '}
     </AppText>
   );
 
-  if (isNarrow) {
+  if (isStacked) {
     return (
       <>
         <View>
