@@ -10,14 +10,14 @@ const toneUrls = import.meta.glob<string>('./*.wav', {
 export function createBrowserSoundPlayer(): SoundPlayer {
   let currentAudio: HTMLAudioElement | null = null;
 
-  function stop() {
+  function stopPlayback() {
     currentAudio?.pause();
     currentAudio = null;
   }
 
   return {
     play(tone, { loop, onEnd }) {
-      stop();
+      stopPlayback();
       const audio = new Audio(toneUrls[`./${tone.assetFile}`]);
       currentAudio = audio;
       audio.loop = loop;
@@ -30,6 +30,6 @@ export function createBrowserSoundPlayer(): SoundPlayer {
         }
       });
     },
-    stop,
+    stop: stopPlayback,
   };
 }

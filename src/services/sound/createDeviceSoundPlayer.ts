@@ -17,21 +17,21 @@ export function createDeviceSoundPlayer(): SoundPlayer {
   let currentSound: Sound | null = null;
 
   // `release` rather than `stop`: iOS restarts a stopped player after a call.
-  function stop() {
+  function stopPlayback() {
     currentSound?.release();
     currentSound = null;
   }
 
   return {
     play(tone, { loop, onEnd }) {
-      stop();
+      stopPlayback();
       setAudioCategory();
       const sound = new Sound(tone.assetFile, Sound.MAIN_BUNDLE, handleLoad);
       currentSound = sound;
 
       function handleEnd() {
         if (sound === currentSound) {
-          stop();
+          stopPlayback();
           onEnd?.();
         }
       }
@@ -48,6 +48,6 @@ export function createDeviceSoundPlayer(): SoundPlayer {
         }
       }
     },
-    stop,
+    stop: stopPlayback,
   };
 }
