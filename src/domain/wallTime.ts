@@ -19,6 +19,10 @@ export interface WeeklyTime {
   second: number;
 }
 
+export function ceilToSecond(instant: number): number {
+  return Math.ceil(instant / SECOND_MS) * SECOND_MS;
+}
+
 export function getUtcOffsetMs(instant: number): number {
   // Negation would yield -0 in UTC, which Immer treats as different from 0.
   return 0 - new Date(instant).getTimezoneOffset() * MINUTE_MS;

@@ -4,8 +4,8 @@ import type { Timer } from '../timer';
 import {
   DAY_MS,
   MINUTE_MS,
-  SECOND_MS,
   WEEK_MS,
+  ceilToSecond,
   toInstant,
   toWallTime,
 } from '../wallTime';
@@ -110,7 +110,7 @@ function getReminderTime(coveredUntil: number, now: number): number {
  */
 function avoidEarlyFiring(fireAt: number, now: number): number {
   // Rounding up to the trigger's whole second can enter the second pass.
-  const triggerAt = Math.ceil(fireAt / SECOND_MS) * SECOND_MS;
+  const triggerAt = ceilToSecond(fireAt);
   const firstPassAt = toInstant(toWallTime(triggerAt));
   if (firstPassAt === triggerAt || firstPassAt <= now) {
     return fireAt;

@@ -13,7 +13,11 @@ import {
   type AlertPermission,
   canNotify,
 } from '../../domain/notifications/permission';
-import { SECOND_MS, getNextWallTime, toInstant } from '../../domain/wallTime';
+import {
+  ceilToSecond,
+  getNextWallTime,
+  toInstant,
+} from '../../domain/wallTime';
 import type { KeyValueStorage } from '../storage/KeyValueStorage';
 import type { AlertScheduler } from './AlertScheduler';
 import { subscribeToNotifeeEvents } from './notifeeEvents';
@@ -74,7 +78,7 @@ export function createNotifeeScheduler(
       areCategoriesRegistered = true;
     }
     // iOS truncates to whole seconds, which would fire before the run ends.
-    const timestamp = Math.ceil(trigger.timestamp / SECOND_MS) * SECOND_MS;
+    const timestamp = ceilToSecond(trigger.timestamp);
     return notifee.createTriggerNotification(buildIosNotification(content), {
       ...trigger,
       timestamp,
