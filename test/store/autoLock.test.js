@@ -46,3 +46,10 @@ test('leaving the app releases the wake lock', async () => {
   await app.sendToBackground();
   expect(app.wakeLock.isAcquired).toBe(false);
 });
+
+test('the wake lock is acquired once for an end and its ringing', async () => {
+  const app = await launchAndAdvance(0);
+  const acquire = jest.spyOn(app.wakeLock, 'acquire');
+  await app.advanceBy(40 * SECOND);
+  expect(acquire).toHaveBeenCalledTimes(1);
+});

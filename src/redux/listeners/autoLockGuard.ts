@@ -28,16 +28,22 @@ export function startAutoLockGuard(
   wakeLock: ScreenWakeLock,
 ): void {
   let timeout: ReturnType<typeof setTimeout> | undefined;
+  let isAcquired = false;
+
+  function setAcquired(shouldAcquire: boolean) {
+    if (shouldAcquire && !isAcquired) {
+      wakeLock.acquire();
+    } else if (!shouldAcquire && isAcquired) {
+      wakeLock.release();
+    }
+    isAcquired = shouldAcquire;
+  }
 
   function updateWakeLock() {
     clearTimeout(timeout);
     const delayMs = getAcquireTime(store.getState()) - Date.now();
-    if (delayMs <= 0) {
-      wakeLock.acquire();
-      return;
-    }
-    wakeLock.release();
-    if (delayMs !== Infinity) {
+    setAcquired(delayMs <= 0);
+    if (delayMs > 0 && delayMs !== Infinity) {
       timeout = setTimeout(updateWakeLock, delayMs);
     }
   }
